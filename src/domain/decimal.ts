@@ -1,0 +1,120 @@
+import Big from 'big.js';
+
+const CALCULATION_PLACES = 24;
+const COMPARISON_PLACES = 9;
+export const STORAGE_PLACES = 6;
+export const MAX_INTEGER_DIGITS = 12;
+
+Big.DP = CALCULATION_PLACES;
+Big.RM = Big.roundHalfUp;
+
+export const ZERO = new Big(0);
+export const ONE = new Big(1);
+export const HUNDRED = new Big(100);
+const ONE_PERCENT = new Big('0.01');
+const MAGNITUDE_LIMIT = new Big(10).pow(MAX_INTEGER_DIGITS);
+
+/** A `Big`, or a decimal string as records store it. */
+export type Decimal = Big | string;
+
+export function toBig(value: Decimal): Big {
+  return typeof value === 'string' ? new Big(value) : value;
+}
+
+export function toNullableBig(value: Decimal | null | undefined): Big | null {
+  return value === null || value === undefined ? null : toBig(value);
+}
+
+/** Exact test that, unlike `eq`, allocates nothing. */
+export function isZero(value: Big): boolean {
+  return value.c[0] === 0;
+}
+
+function limitPlaces(value: Big, places: number): Big {
+  return value.c.length - value.e - 1 > places ? value.round(places) : value;
+}
+
+/** Keeps the product to the precision of a quotient, so that digits do not accumulate through nesting. */
+export function multiply(left: Big, right: Big): Big {
+  return limitPlaces(left.times(right), CALCULATION_PLACES);
+}
+
+export function divide(dividend: Decimal, divisor: Decimal): Big {
+  return toBig(dividend).div(divisor);
+}
+
+export function sum(values: Iterable<Big>): Big {
+  let total = ZERO;
+  for (const value of values) total = total.plus(value);
+  return total;
+}
+
+export function sumBy<Value>(values: Iterable<Value>, getAmount: (value: Value) => Big): Big {
+  let total = ZERO;
+  for (const value of values) total = total.plus(getAmount(value));
+  return total;
+}
+
+/** 25 → 0.25 */
+export function percentToFraction(percentage: Decimal): Big {
+  return toBig(percentage).times(ONE_PERCENT);
+}
+
+/** 25 → 1.25 */
+export function percentToFactor(percentage: Decimal): Big {
+  return percentToFraction(percentage).plus(ONE);
+}
+
+/** `part` as a percentage of `whole`; null when `whole` is 0. */
+export function calculatePercentage(part: Big, whole: Big): Big | null {
+  return getSign(whole) === 0 ? null : divide(part.times(HUNDRED), whole);
+}
+
+/** Removes the residue of inexact division, so that 3 × (1 ÷ 3) is 1. */
+export function roundForComparison(value: Big): Big {
+  return limitPlaces(value, COMPARISON_PLACES);
+}
+
+export function compareDecimals(left: Big, right: Big): number {
+  return roundForComparison(left).cmp(roundForComparison(right));
+}
+
+export function getSign(value: Big): -1 | 0 | 1 {
+  if (isZero(roundForComparison(value))) return 0;
+  return value.s < 0 ? -1 : 1;
+}
+
+export function getMinimum(left: Big, right: Big): Big {
+  return compareDecimals(left, right) <= 0 ? left : right;
+}
+
+export function getMaximum(left: Big, right: Big): Big {
+  return compareDecimals(left, right) >= 0 ? left : right;
+}
+
+export function roundUpToInteger(value: Big): Big {
+  return roundForComparison(value).round(0, value.s < 0 ? Big.roundDown : Big.roundUp);
+}
+
+export function roundDownToInteger(value: Big): Big {
+  return roundForComparison(value).round(0, value.s < 0 ? Big.roundUp : Big.roundDown);
+}
+
+/** Rounds half away from zero. The result is never a negative zero. */
+export function roundToPlaces(value: Decimal, places: number): Big {
+  const rounded = limitPlaces(roundForComparison(toBig(value)), places);
+  return isZero(rounded) ? ZERO : rounded;
+}
+
+/** The decimal string that a record stores: at most 6 places and never in exponent notation. */
+export function toStoredDecimal(value: Decimal): string {
+  return roundToPlaces(value, STORAGE_PLACES).toFixed();
+}
+
+export function toNullableStoredDecimal(value: Decimal | null | undefined): string | null {
+  return value === null || value === undefined ? null : toStoredDecimal(value);
+}
+
+export function exceedsIntegerDigits(value: Big): boolean {
+  return roundToPlaces(value, STORAGE_PLACES).abs().gte(MAGNITUDE_LIMIT);
+}
