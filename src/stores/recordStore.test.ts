@@ -69,6 +69,16 @@ describe('save', () => {
     expect([inverseChanges, device.storage.counters.writtenByteCount]).toEqual([[], 0]);
   });
 
+  it('writes under 64 KB for a one-field edit in a table of 6,000 records', async () => {
+    const materials = Array.from({ length: 6000 }, (_, index) => putMaterial(`material-${index}`));
+    const device = await createDeviceWith(materials);
+    device.storage.counters.writtenByteCount = 0;
+
+    await device.save([setPackPrice('material-7', '3')]);
+
+    expect(device.storage.counters.writtenByteCount).toBeLessThan(64 * 1024);
+  });
+
   it('gives a function the records that the previous save left', async () => {
     const device = await createDeviceWith([putMaterial('milk')]);
     const appendZero = (records) => [setPackPrice('milk', `${records.materials.get('milk').packPrice}0`)];

@@ -97,5 +97,8 @@ export function applyPushResult(
   if (result.status === 'superseded') return mergeRemoteRecord(current, fromWireRecord(result.record));
   if (result.code !== 'clock_skew') return rejectRecord(current, sent, result.code);
   // The rejected stamp is ignored: it would carry the wrong clock into every later edit.
-  return { ...current, deviceId, updatedAt: Math.max(serverTime, (current.baseUpdatedAt ?? 0) + 1) };
+  const updatedAt = Math.max(serverTime, (current.baseUpdatedAt ?? 0) + 1);
+  // The same stamp again means that the server's own version is in its future, which no resend can fix.
+  if (updatedAt === sent.updatedAt) return rejectRecord(current, sent, result.code);
+  return { ...current, deviceId, updatedAt };
 }

@@ -120,6 +120,16 @@ describe('clocks', () => {
     });
   });
 
+  it("reports an edit instead of resending it for ever after the server's clock was set back", async () => {
+    const { server, first } = await createSyncedPair();
+    server.serverClock.advanceBy(-HOUR_MS);
+    await first.save([setPackPrice('milk', '3')]);
+
+    await first.sync.syncNow();
+
+    expect((await first.sync.readIssues()).rejectedRecords).toMatchObject([{ rejectionCode: 'clock_skew' }]);
+  });
+
   it('does not lose the edit of a clock that was set back', async () => {
     const { first, second } = await createSyncedPair();
     second.clock.advanceBy(-48 * HOUR_MS);

@@ -13,8 +13,6 @@ import { applyPushResult, fromWireRecord, mergeRemoteRecord, rejectRecord, toWir
 const MAX_BATCH_PAYLOAD_LENGTH = 1_200_000;
 /** A smaller change of the measured offset is network latency, and not worth a write. */
 const CLOCK_OFFSET_TOLERANCE_MS = 1000;
-/** Statuses that refuse a whole request because of its size or of one record in it. */
-const BATCH_REFUSAL_STATUSES = [400, 413];
 
 export interface SyncRun {
   accountId: string;
@@ -30,6 +28,11 @@ interface Dependencies {
   repository: RecordRepository;
   api: ApiClient;
   clock: Clock;
+}
+
+/** Whether the server refused a whole push because of its size or of one record in it. */
+function isBatchRefusal(error: unknown): error is ApiError {
+  return error instanceof ApiError && (error.status === 413 || error.code === 'invalid_request');
 }
 
 async function readPendingBatch(transaction: Transaction, maxSize: number): Promise<StoredRecord[]> {
@@ -76,12 +79,12 @@ export class SyncEngine {
   async run(run: SyncRun): Promise<void> {
     try {
       await this.pull(run);
-      await this.push(run);
-      this.batchSize = MAX_BATCH_SIZE;
     } catch (error) {
       if (hasApiErrorCode(error, 'timeout')) this.batchSize = Math.ceil(this.batchSize / 2);
       throw error;
     }
+    await this.push(run);
+    this.batchSize = MAX_BATCH_SIZE;
   }
 
   private async pull(run: SyncRun): Promise<void> {
@@ -117,10 +120,8 @@ export class SyncEngine {
       try {
         await this.pushBatch(run, batch);
       } catch (error) {
-        if (!(error instanceof ApiError) || !BATCH_REFUSAL_STATUSES.includes(error.status ?? 0)) {
-          if (hasApiErrorCode(error, 'timeout')) this.batchSize = batch.length;
-          throw error;
-        }
+        if (hasApiErrorCode(error, 'timeout')) this.batchSize = Math.ceil(batch.length / 2);
+        if (!isBatchRefusal(error)) throw error;
         await this.isolateRefusedRecord(run, batch, error.code);
       }
     }
