@@ -1,0 +1,67 @@
+import { increasePrice } from '../calculators';
+import { type Decimal, toNullableStoredDecimal, toStoredDecimal } from '../decimal';
+import { type BusinessRecords, getCellId, type RecordChange } from '../records';
+
+export interface CellPriceFields {
+  /** Null falls back to the base price. */
+  price?: Decimal | null;
+  isOffered?: boolean;
+}
+
+/** Sets a cell's price, whether it is offered, or both, and keeps the field that is not given. */
+export function createCellPriceChange(
+  records: BusinessRecords,
+  itemId: string,
+  channelId: string,
+  { price, isOffered }: CellPriceFields,
+): RecordChange {
+  const id = getCellId(itemId, channelId);
+  const fields = {
+    ...(price !== undefined && { price: toNullableStoredDecimal(price) }),
+    ...(isOffered !== undefined && { isOffered }),
+  };
+  if (records.channelPrices.has(id)) return { action: 'update', type: 'channelPrice', id, fields };
+  const payload = { itemId, channelId, price: null, isOffered: true, ...fields };
+  return { action: 'put', type: 'channelPrice', id, payload };
+}
+
+/** Sets a cell's estimate, or removes it when `unitCount` is null. */
+export function createEstimateChanges(
+  records: BusinessRecords,
+  itemId: string,
+  channelId: string,
+  unitCount: Decimal | null,
+): RecordChange[] {
+  const id = getCellId(itemId, channelId);
+  if (unitCount === null) {
+    return records.salesEstimates.has(id) ? [{ action: 'delete', type: 'salesEstimate', id }] : [];
+  }
+  const payload = { itemId, channelId, unitCount: toStoredDecimal(unitCount) };
+  return [{ action: 'put', type: 'salesEstimate', id, payload }];
+}
+
+export interface ChannelSetup {
+  channelId: string;
+  offeredItemIds: ReadonlySet<string>;
+  /** The channel whose prices to copy; null starts from the base prices. */
+  sourceChannelId: string | null;
+  increasePct: Decimal;
+}
+
+/** The prices of a new channel. A price equal to the base price is not stored, so that it follows the base price. */
+export function createChannelSetupChanges(records: BusinessRecords, setup: ChannelSetup): RecordChange[] {
+  const { channelId, offeredItemIds, sourceChannelId, increasePct } = setup;
+  return [...records.items.values()].flatMap((item) => {
+    const source =
+      sourceChannelId === null ? null : records.channelPrices.get(getCellId(item.id, sourceChannelId));
+    const sourcePrice = source?.price ?? item.basePrice;
+    if (!offeredItemIds.has(item.id)) {
+      const isSellable = item.kind !== 'recipe' || item.basePrice !== null;
+      return isSellable ? [createCellPriceChange(records, item.id, channelId, { isOffered: false })] : [];
+    }
+    if (sourcePrice === null) return [];
+    const price = increasePrice(sourcePrice, increasePct, records.business.currency);
+    if (item.basePrice !== null && price.eq(item.basePrice)) return [];
+    return [createCellPriceChange(records, item.id, channelId, { price, isOffered: true })];
+  });
+}
