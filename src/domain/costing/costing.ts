@@ -1,12 +1,12 @@
 import { listChangedValues } from '../collections';
-import { isZero, sumBy } from '../decimal';
+import { isZero } from '../decimal';
 import { calculateMonthlyFixedCost } from '../fixedCosts';
 import type { BasisMonth } from '../months/basisMonth';
 import type { BusinessRecords, Channel } from '../records';
 import type { Cell } from './cell';
 import { CellFactory } from './cellFactory';
 import { ItemCostCache } from './itemCostCache';
-import type { ItemSummary } from './itemSummary';
+import { type ItemSummary, sumUsageUnits } from './itemSummary';
 import {
   accumulateItem,
   calculateProjection,
@@ -101,10 +101,7 @@ export class Costing {
     this.requiredQuantities ??= calculateRequiredQuantities(
       this.listItemSummaries()
         .filter((summary) => !isZero(summary.expectedUnits))
-        .map(({ cost, cells }) => ({
-          cost,
-          units: sumBy(cells, (cell) => cell.expectedUnits.times(cell.formula.terms.usageFactor)),
-        })),
+        .map((summary) => ({ cost: summary.cost, units: sumUsageUnits(summary) })),
     );
     return this.requiredQuantities;
   }

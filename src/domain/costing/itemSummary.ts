@@ -51,3 +51,8 @@ export class ItemSummary {
     return this.cells.find((cell) => cell.channel.id === channelId) ?? null;
   }
 }
+
+/** Σ expected units × usage factor: the yield units of the item that its sales use up. */
+export function sumUsageUnits({ cells }: ItemSummary): Big {
+  return sumBy(cells, (cell) => cell.expectedUnits.times(cell.formula.terms.usageFactor));
+}

@@ -31,7 +31,7 @@ export function findBasisMonth(months: BusinessRecords['months']): BasisMonth | 
 
 /** Returns a lookup of the units of a cell's sale line; null when it has none. */
 export function indexSnapshotUnits(
-  snapshot: MonthSnapshot | undefined,
+  snapshot: Pick<MonthSnapshot, 'channels' | 'items'> | undefined,
 ): (itemId: string, channelId: string) => string | null {
   const unitsByItemId = new Map(snapshot?.items.map((item) => [item.id, item.units]));
   const indexByChannelId = new Map(snapshot?.channels.map((channel, index) => [channel.id, index]));
