@@ -27,41 +27,44 @@ function listSalesEntries(records: BusinessRecords, monthId: string, closed: Mon
   const findCurrentUnits = indexSnapshotUnits(current);
   const items = mergeById([...current.items, ...closed.items]);
 
-  return mergeById([...current.channels, ...closed.channels]).flatMap(({ id: channelId, name: channelName }) => {
-    const [closedIncome, currentIncome] = [closed, current].map(
-      (sales) => sales.channels.find((channel) => channel.id === channelId)?.income,
-    );
-    const entries: LateEntry[] = [
-      {
-        kind: 'income',
-        key: `income:${channelId}`,
-        channelName,
-        closedValue: toBig(closedIncome ?? ZERO),
-        currentValue: toBig(currentIncome ?? ZERO),
-      },
-    ];
-    for (const item of items) {
-      const closedUnits = findClosedUnits(item.id, channelId);
-      const currentUnits = findCurrentUnits(item.id, channelId);
-      if (closedUnits === currentUnits) continue;
-      entries.push({
-        kind: 'sale',
-        key: `sale:${item.id}:${channelId}`,
-        itemName: item.name,
-        channelName,
-        closedValue: toBig(closedUnits ?? ZERO),
-        currentValue: toBig(currentUnits ?? ZERO),
-      });
-    }
-    return entries;
-  });
+  return mergeById([...current.channels, ...closed.channels]).flatMap(
+    ({ id: channelId, name: channelName }) => {
+      const [closedIncome, currentIncome] = [closed, current].map(
+        (sales) => sales.channels.find((channel) => channel.id === channelId)?.income,
+      );
+      const entries: LateEntry[] = [
+        {
+          kind: 'income',
+          key: `income:${channelId}`,
+          channelName,
+          closedValue: toBig(closedIncome ?? ZERO),
+          currentValue: toBig(currentIncome ?? ZERO),
+        },
+      ];
+      for (const item of items) {
+        const closedUnits = findClosedUnits(item.id, channelId);
+        const currentUnits = findCurrentUnits(item.id, channelId);
+        if (closedUnits === currentUnits) continue;
+        entries.push({
+          kind: 'sale',
+          key: `sale:${item.id}:${channelId}`,
+          itemName: item.name,
+          channelName,
+          closedValue: toBig(closedUnits ?? ZERO),
+          currentValue: toBig(currentUnits ?? ZERO),
+        });
+      }
+      return entries;
+    },
+  );
 }
 
 function listPurchaseEntries(records: BusinessRecords, month: MonthData, closed: MonthSnapshot): LateEntry[] {
   const linesById = groupBy(month.purchaseLines.values(), (line) => line.materialId);
   const closedById = new Map(closed.materials.map((material) => [material.id, material]));
   return [...new Set([...closedById.keys(), ...linesById.keys(), null])].map((id) => {
-    const material = id && (closedById.get(id) ?? records.materials.get(id) ?? records.deletedMaterials.get(id));
+    const material =
+      id && (closedById.get(id) ?? records.materials.get(id) ?? records.deletedMaterials.get(id));
     const closedAmount = id === null ? closed.totals.unitemizedPurchases : closedById.get(id)?.paid;
     return {
       kind: 'purchase',
@@ -78,7 +81,8 @@ export function listLateEntries(records: BusinessRecords, monthId: string): Late
   const month = getMonthData(records, monthId);
   const closed = getClosedSnapshot(month.record);
   if (!closed) return [];
-  return [...listSalesEntries(records, monthId, closed), ...listPurchaseEntries(records, month, closed)].filter(
-    (entry) => !entry.closedValue.eq(entry.currentValue),
-  );
+  return [
+    ...listSalesEntries(records, monthId, closed),
+    ...listPurchaseEntries(records, month, closed),
+  ].filter((entry) => !entry.closedValue.eq(entry.currentValue));
 }

@@ -2,36 +2,63 @@ import { type Instant, toTimestamp } from '../calendar';
 import type { Costing } from '../costing/costing';
 import { type Decimal, isZero, toStoredDecimal } from '../decimal';
 import { roundMoney } from '../money';
-import { type BusinessRecords, getChannelIncomeId, getSaleLineId, type RecordChange } from '../records';
+import {
+  type BusinessRecords,
+  getChannelIncomeId,
+  getSaleLineId,
+  type Payloads,
+  type RecordChange,
+} from '../records';
 import { getClosedSnapshot } from './basisMonth';
 import { listChannelSales } from './monthSales';
 import { getMonthData } from './monthTerms';
 import { calculateSnapshot } from './snapshot';
 
-/** No changes when the month is already closed, for example by another device. */
-export function createCloseMonthChanges(
+export interface ClosingOptions {
+  now: Instant;
+  /** Defaults to what a reopened month had, else false. */
+  isExcludedFromBasis?: boolean;
+}
+
+export function createClosedMonthPayload(
   costing: Costing,
   monthId: string,
-  options: { now: Instant; isExcludedFromBasis?: boolean },
-): RecordChange[] {
+  options: ClosingOptions,
+): Payloads['monthRecord'] {
   const { record } = getMonthData(costing.records, monthId);
-  if (getClosedSnapshot(record)) return [];
   const snapshot = calculateSnapshot(costing, monthId);
-  const payload = {
+  return {
     month: monthId,
-    status: 'closed' as const,
+    status: 'closed',
     incomeTotal: snapshot.totals.incomeTotal,
     purchasesTotal: snapshot.totals.purchasesTotal,
     closedAt: toTimestamp(options.now),
     snapshot,
     isExcludedFromBasis: options.isExcludedFromBasis ?? record?.isExcludedFromBasis ?? false,
   };
+}
+
+/** No changes when the month is already closed, for example by another device. */
+export function createCloseMonthChanges(
+  costing: Costing,
+  monthId: string,
+  options: ClosingOptions,
+): RecordChange[] {
+  if (getClosedSnapshot(getMonthData(costing.records, monthId).record)) return [];
+  const payload = createClosedMonthPayload(costing, monthId, options);
   return [{ action: 'put', type: 'monthRecord', id: monthId, payload }];
 }
 
 /** The snapshot stays for its terms, unless the owner chooses today's. Also valid on a reopened month. */
-export function createReopenMonthChanges(monthId: string, options: { usesTodaysTerms: boolean }): RecordChange[] {
-  const fields = { status: 'open' as const, closedAt: null, ...(options.usesTodaysTerms && { snapshot: null }) };
+export function createReopenMonthChanges(
+  monthId: string,
+  options: { usesTodaysTerms: boolean },
+): RecordChange[] {
+  const fields = {
+    status: 'open' as const,
+    closedAt: null,
+    ...(options.usesTodaysTerms && { snapshot: null }),
+  };
   return [{ action: 'update', type: 'monthRecord', id: monthId, fields }];
 }
 
@@ -48,7 +75,9 @@ export function createSaleLineChanges(
   const { monthId, itemId, channelId, units } = line;
   const id = getSaleLineId(monthId, itemId, channelId);
   if (units === null) {
-    return getMonthData(records, monthId).saleLines.has(id) ? [{ action: 'delete', type: 'saleLine', id }] : [];
+    return getMonthData(records, monthId).saleLines.has(id)
+      ? [{ action: 'delete', type: 'saleLine', id }]
+      : [];
   }
   const payload = { monthId, itemId, channelId, units: toStoredDecimal(units) };
   return [{ action: 'put', type: 'saleLine', id, payload }];

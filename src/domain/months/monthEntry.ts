@@ -46,14 +46,19 @@ export function hasMonthEntries({ saleLines, channelIncomes, purchaseLines }: Mo
 export function listSaleEntries(costing: Costing, monthId: string): SaleEntry[] {
   const { saleLines } = getMonthData(costing.records, monthId);
   const terms = getMonthTerms(costing.records, monthId);
-  const itemIds = new Set([...costing.records.items.keys(), ...Array.from(saleLines.values(), (line) => line.itemId)]);
+  const itemIds = new Set([
+    ...costing.records.items.keys(),
+    ...Array.from(saleLines.values(), (line) => line.itemId),
+  ]);
   const items = sortByName([...itemIds].sort().map(terms.getItemTerms), (item) => item.name);
   return items.flatMap((item) =>
     terms.channels.flatMap((channel) => {
       const id = getSaleLineId(monthId, item.id, channel.id);
       const units = toNullableBig(saleLines.get(id)?.units);
       if (units === null && !costing.getCell(item.id, channel.id)) return [];
-      return [{ id, itemId: item.id, itemName: item.name, channelId: channel.id, channelName: channel.name, units }];
+      return [
+        { id, itemId: item.id, itemName: item.name, channelId: channel.id, channelName: channel.name, units },
+      ];
     }),
   );
 }
@@ -61,7 +66,10 @@ export function listSaleEntries(costing: Costing, monthId: string): SaleEntry[] 
 /** The latest loaded month before `monthId` that has sale lines. */
 export function findPreviousSalesMonthId(records: BusinessRecords, monthId: string): string | null {
   const earlierIds = [...records.months]
-    .filter(([id, { record, saleLines }]) => id < monthId && (getClosedSnapshot(record)?.items.length ?? saleLines.size))
+    .filter(
+      ([id, { record, saleLines }]) =>
+        id < monthId && (getClosedSnapshot(record)?.items.length ?? saleLines.size),
+    )
     .map(([id]) => id);
   return earlierIds.sort().pop() ?? null;
 }
@@ -70,7 +78,11 @@ export function findPreviousSalesMonthId(records: BusinessRecords, monthId: stri
  * Fills the cells that have no sale line yet from another month, or from the estimates when `sourceMonthId`
  * is null. Units that were already entered stay.
  */
-export function createCopyUnitsChanges(costing: Costing, monthId: string, sourceMonthId: string | null): RecordChange[] {
+export function createCopyUnitsChanges(
+  costing: Costing,
+  monthId: string,
+  sourceMonthId: string | null,
+): RecordChange[] {
   const { records } = costing;
   const { saleLines } = getMonthData(records, monthId);
   const source = sourceMonthId === null ? null : getMonthData(records, sourceMonthId);
@@ -123,7 +135,8 @@ export function findPriceUpdateOffer(
   if (getSign(quantity) === 0 || getSign(toBig(amount)) === 0) return null;
   const packPrice = divide(getPackQuantity(material).times(amount), quantity);
   const isSamePrice =
-    material.packPrice !== null && roundMoney(packPrice, currency).eq(roundMoney(material.packPrice, currency));
+    material.packPrice !== null &&
+    roundMoney(packPrice, currency).eq(roundMoney(material.packPrice, currency));
   if (isSamePrice) return null;
   return {
     packPrice: toStoredDecimal(packPrice),

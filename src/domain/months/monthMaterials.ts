@@ -56,7 +56,8 @@ function listDemands(costing: Costing, { channels, items }: MonthSales): (Demand
       toBig(item.units[index] ?? ZERO).times(channel.usageFactor),
     );
     if (isZero(units)) return [];
-    const cost = costing.getItemCost(item.id) ?? (restored ??= restoreDeletedRecords(costing)).getItemCost(item.id);
+    const cost =
+      costing.getItemCost(item.id) ?? (restored ??= restoreDeletedRecords(costing)).getItemCost(item.id);
     return [cost && { cost, units }];
   });
 }
@@ -66,7 +67,10 @@ export function collectMonthMaterials(costing: Costing, monthId: string, sales: 
   const demands = listDemands(costing, sales);
   const requiredById = calculateRequiredQuantities(demands.filter((demand) => demand !== null));
   const linesById = groupBy(getMonthData(records, monthId).purchaseLines.values(), (line) => line.materialId);
-  const listLaterEntries = indexPriceHistory(records, getMonthStart(addMonths(monthId, 1), records.business.country));
+  const listLaterEntries = indexPriceHistory(
+    records,
+    getMonthStart(addMonths(monthId, 1), records.business.country),
+  );
 
   const materialIds = [...new Set([...requiredById.keys(), ...linesById.keys()])].filter((id) => id !== null);
   const materials = materialIds.sort().map((id): MaterialUsage => {
@@ -83,5 +87,8 @@ export function collectMonthMaterials(costing: Costing, monthId: string, sales: 
     const bought = sumPurchasedQuantity(lines, unit);
     return { id, name: material?.name ?? '', unit, bought, paid: sumPurchaseAmounts(lines), required, cost };
   });
-  return { materials, incompleteItemCount: demands.filter((demand) => demand?.cost.isIncomplete ?? true).length };
+  return {
+    materials,
+    incompleteItemCount: demands.filter((demand) => demand?.cost.isIncomplete ?? true).length,
+  };
 }

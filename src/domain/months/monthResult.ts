@@ -104,17 +104,26 @@ export function readMonthTotals({ totals, terms }: MonthSnapshot, currency: Curr
 export function findIncomeMismatch(channel: ChannelSales): ClosingWarning | null {
   const difference = (channel.income ?? ZERO).minus(channel.expectedIncome);
   if (difference.abs().lte(channel.expectedIncome.times(INCOME_TOLERANCE))) return null;
-  return { code: 'incomeMismatch', channel, differencePct: calculatePercentage(difference, channel.expectedIncome) };
+  return {
+    code: 'incomeMismatch',
+    channel,
+    differencePct: calculatePercentage(difference, channel.expectedIncome),
+  };
 }
 
-function listClosingWarnings(totals: MonthTotals, channels: ChannelSales[], hasSaleLines: boolean): ClosingWarning[] {
+function listClosingWarnings(
+  totals: MonthTotals,
+  channels: ChannelSales[],
+  hasSaleLines: boolean,
+): ClosingWarning[] {
   const hasIncome = !isZero(totals.incomeTotal);
   const warnings: ClosingWarning[] = [];
   if (!hasSaleLines) warnings.push({ code: 'noSales' });
   if (!hasIncome) warnings.push({ code: 'noIncome' });
   if (isZero(totals.purchasesTotal)) warnings.push({ code: 'noPurchases' });
   // When one side is missing altogether, a mismatch in every channel would only repeat that.
-  if (hasSaleLines && hasIncome) warnings.push(...channels.flatMap((channel) => findIncomeMismatch(channel) ?? []));
+  if (hasSaleLines && hasIncome)
+    warnings.push(...channels.flatMap((channel) => findIncomeMismatch(channel) ?? []));
   return warnings;
 }
 
@@ -163,7 +172,9 @@ export function listItemSales({ items }: MonthSnapshot): ItemSales[] {
       itemId: id,
       name,
       unitCount: sumBy(units, (unitCount) => toBig(unitCount ?? ZERO)),
-      sales: sumBy(units.entries(), ([index, unitCount]) => toBig(unitCount ?? ZERO).times(prices[index] ?? ZERO)),
+      sales: sumBy(units.entries(), ([index, unitCount]) =>
+        toBig(unitCount ?? ZERO).times(prices[index] ?? ZERO),
+      ),
     }))
     .sort((left, right) => right.sales.cmp(left.sales) || compareText(left.name, right.name));
 }

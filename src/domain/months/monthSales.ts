@@ -52,7 +52,9 @@ export function summarizeChannelSales({ channels, items }: MonthSales): ChannelS
     channelId: channel.id,
     name: channel.name,
     unitCount: sumBy(items, (item) => toBig(item.units[index] ?? ZERO)),
-    expectedIncome: sumBy(items, (item) => toBig(item.units[index] ?? ZERO).times(item.prices[index] ?? ZERO)),
+    expectedIncome: sumBy(items, (item) =>
+      toBig(item.units[index] ?? ZERO).times(item.prices[index] ?? ZERO),
+    ),
     income: toNullableBig(channel.income),
   }));
 }
@@ -60,7 +62,9 @@ export function summarizeChannelSales({ channels, items }: MonthSales): ChannelS
 /** Each channel's units and income, without the cost of calculating the month's materials. */
 export function listChannelSales(records: BusinessRecords, monthId: string): ChannelSales[] {
   const snapshot = getClosedSnapshot(getMonthData(records, monthId).record);
-  return summarizeChannelSales(snapshot ?? collectMonthSales(records, monthId, getMonthTerms(records, monthId)));
+  return summarizeChannelSales(
+    snapshot ?? collectMonthSales(records, monthId, getMonthTerms(records, monthId)),
+  );
 }
 
 export function calculateSalesTotals({ channels, items }: MonthSales, vatTerms: VatTerms): SalesTotals {

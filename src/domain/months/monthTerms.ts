@@ -46,13 +46,16 @@ export function getMonthData(records: BusinessRecords, monthId: string): MonthDa
 }
 
 function listMonthChannels(records: BusinessRecords, month: MonthData): MonthChannel[] {
-  const lineChannelIds = [...month.saleLines.values(), ...month.channelIncomes.values()].map((line) => line.channelId);
+  const lineChannelIds = [...month.saleLines.values(), ...month.channelIncomes.values()].map(
+    (line) => line.channelId,
+  );
   const currentIds = sortChannels(records.channels.values()).map((channel) => channel.id);
   const otherIds = [...new Set(lineChannelIds)].filter((id) => !records.channels.has(id)).sort();
   return [...currentIds, ...otherIds].map((id) => {
     const channel = records.channels.get(id) ?? records.deletedChannels.get(id);
     const kept = month.record?.snapshot?.channels.find((candidate) => candidate.id === id);
-    const { commissionPct, commissionBase, fixedFee, packagingCost, usageFactor } = kept ?? channel ?? UNKNOWN_CHANNEL;
+    const { commissionPct, commissionBase, fixedFee, packagingCost, usageFactor } =
+      kept ?? channel ?? UNKNOWN_CHANNEL;
     const { name } = channel ?? kept ?? UNKNOWN_CHANNEL;
     return { id, name, commissionPct, commissionBase, fixedFee, packagingCost, usageFactor };
   });

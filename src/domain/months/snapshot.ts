@@ -21,11 +21,22 @@ export function calculateSnapshot(costing: Costing, monthId: string): MonthSnaps
   const terms = getMonthTerms(records, monthId);
   const { vatRate, vatIncludedInPrice, monthlyFixedCost } = terms;
   const sales = collectMonthSales(records, monthId, terms);
-  const { incomeTotal, vat, commission, fixedFees, packagingCost, jobCommission } = calculateSalesTotals(sales, terms);
+  const { incomeTotal, vat, commission, fixedFees, packagingCost, jobCommission } = calculateSalesTotals(
+    sales,
+    terms,
+  );
   const { materials, incompleteItemCount } = collectMonthMaterials(costing, monthId, sales);
   const purchasesTotal = sumPurchaseAmounts(getMonthData(records, monthId).purchaseLines.values());
   const requiredCost = sumBy(materials, (material) => material.cost ?? ZERO);
-  const deductions = [vat, commission, fixedFees, packagingCost, jobCommission, purchasesTotal, monthlyFixedCost];
+  const deductions = [
+    vat,
+    commission,
+    fixedFees,
+    packagingCost,
+    jobCommission,
+    purchasesTotal,
+    monthlyFixedCost,
+  ];
 
   return {
     ...sales,
@@ -41,7 +52,9 @@ export function calculateSnapshot(costing: Costing, monthId: string): MonthSnaps
       actualNetProfit: toSnapshotDecimal(incomeTotal.minus(sum(deductions))),
       requiredCost: toSnapshotDecimal(requiredCost),
       materialVariance: toSnapshotDecimal(purchasesTotal.minus(requiredCost)),
-      unitemizedPurchases: toSnapshotDecimal(purchasesTotal.minus(sumBy(materials, (material) => material.paid))),
+      unitemizedPurchases: toSnapshotDecimal(
+        purchasesTotal.minus(sumBy(materials, (material) => material.paid)),
+      ),
       incompleteItemCount,
     },
     materials: materials.map(({ id, name, unit, bought, paid, required, cost }) => ({
@@ -58,5 +71,7 @@ export function calculateSnapshot(costing: Costing, monthId: string): MonthSnaps
 
 /** A closed month's stored snapshot, or an open month's figures as they stand. */
 export function getMonthSnapshot(costing: Costing, monthId: string): MonthSnapshot {
-  return getClosedSnapshot(getMonthData(costing.records, monthId).record) ?? calculateSnapshot(costing, monthId);
+  return (
+    getClosedSnapshot(getMonthData(costing.records, monthId).record) ?? calculateSnapshot(costing, monthId)
+  );
 }

@@ -38,6 +38,8 @@ export function calculateNetChange(
     .filter((point) => point.monthId < month.monthId)
     .pop();
   if (!previous) return null;
-  const change = roundMoney(month.actualNetProfit, currency).minus(roundMoney(previous.actualNetProfit, currency));
+  const change = roundMoney(month.actualNetProfit, currency).minus(
+    roundMoney(previous.actualNetProfit, currency),
+  );
   return { previousMonthId: previous.monthId, change };
 }

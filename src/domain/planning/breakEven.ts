@@ -52,12 +52,14 @@ export interface BreakEven {
 }
 
 export type BreakEvenResult =
-  | BreakEven
-  | { status: 'noCells' }
-  | { status: 'noProfit'; averageProfit: Big; lossCells: Cell[] };
+  BreakEven | { status: 'noCells' } | { status: 'noProfit'; averageProfit: Big; lossCells: Cell[] };
 
 /** Over one item's cells, or over all cells when `itemId` is null. `monthId` is the current month. */
-export function calculateBreakEven(costing: Costing, monthId: string, itemId: string | null = null): BreakEvenResult {
+export function calculateBreakEven(
+  costing: Costing,
+  monthId: string,
+  itemId: string | null = null,
+): BreakEvenResult {
   const cells = itemId === null ? costing.listCells() : (costing.getItemSummary(itemId)?.cells ?? []);
   const averageProfit = calculateAverageProfit(cells);
   if (!averageProfit) return { status: 'noCells' };

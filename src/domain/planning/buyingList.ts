@@ -39,16 +39,20 @@ export function sumBuyingCosts(lines: readonly BuyingLine[]): Big {
 }
 
 export function calculateBuyingList(costing: Costing): BuyingList {
-  const required = [...costing.getRequiredQuantities().values()].filter(({ quantity }) => getSign(quantity) > 0);
-  const lines = sortByName(required, ({ material }) => material.name).map(({ material, quantity }): BuyingLine => {
-    const packCount = roundUpToInteger(divide(quantity, getPackQuantity(material)));
-    return {
-      material,
-      packCount,
-      requiredQuantity: toDisplayQuantity(quantity, getBaseUnit(material.packUnit)),
-      cost: material.packPrice === null ? null : packCount.times(material.packPrice),
-    };
-  });
+  const required = [...costing.getRequiredQuantities().values()].filter(
+    ({ quantity }) => getSign(quantity) > 0,
+  );
+  const lines = sortByName(required, ({ material }) => material.name).map(
+    ({ material, quantity }): BuyingLine => {
+      const packCount = roundUpToInteger(divide(quantity, getPackQuantity(material)));
+      return {
+        material,
+        packCount,
+        requiredQuantity: toDisplayQuantity(quantity, getBaseUnit(material.packUnit)),
+        cost: material.packPrice === null ? null : packCount.times(material.packPrice),
+      };
+    },
+  );
   const totalCost = sumBuyingCosts(lines);
   const lineCosts = lines.map((line) => line.cost ?? ZERO);
   const soldCells = costing.listCells().filter((cell) => !isZero(cell.expectedUnits));

@@ -14,7 +14,9 @@ export interface MaterialUsers {
 
 export function findMaterialUsers(costing: Costing, materialId: string): MaterialUsers {
   const { graph } = costing.itemCosts;
-  const itemIds = graph.collectContainingItemIds(graph.listDirectUserIds({ refType: 'material', refId: materialId }));
+  const itemIds = graph.collectContainingItemIds(
+    graph.listDirectUserIds({ refType: 'material', refId: materialId }),
+  );
   const cache = new Map<ItemCost, Big>();
 
   function getQuantityPerUnit(cost: ItemCost): Big {
@@ -31,5 +33,8 @@ export function findMaterialUsers(costing: Costing, materialId: string): Materia
     return quantity;
   }
 
-  return { summaries: [...itemIds].flatMap((itemId) => costing.getItemSummary(itemId) ?? []), getQuantityPerUnit };
+  return {
+    summaries: [...itemIds].flatMap((itemId) => costing.getItemSummary(itemId) ?? []),
+    getQuantityPerUnit,
+  };
 }

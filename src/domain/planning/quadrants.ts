@@ -38,7 +38,9 @@ function getQuadrant(isHighDemand: boolean, isHighProfit: boolean): Quadrant {
 
 /** Null when no complete cell has expected units. */
 export function calculateQuadrants(costing: Costing): Quadrants | null {
-  const summaries = costing.listItemSummaries().filter(({ cells, cost }) => cells.length > 0 && !cost.isIncomplete);
+  const summaries = costing
+    .listItemSummaries()
+    .filter(({ cells, cost }) => cells.length > 0 && !cost.isIncomplete);
   const totalUnits = sumBy(summaries, (summary) => summary.expectedUnits);
   if (isZero(totalUnits)) return null;
   const demandThreshold = divide(totalUnits.times(HIGH_DEMAND_SHARE), String(summaries.length));
@@ -47,7 +49,10 @@ export function calculateQuadrants(costing: Costing): Quadrants | null {
     totalUnits,
   );
   const entries = summaries
-    .sort((left, right) => right.monthlyProfit.cmp(left.monthlyProfit) || compareText(left.item.name, right.item.name))
+    .sort(
+      (left, right) =>
+        right.monthlyProfit.cmp(left.monthlyProfit) || compareText(left.item.name, right.item.name),
+    )
     .map((summary): QuadrantEntry => {
       const { expectedUnits } = summary;
       const averageProfit = summary.averageProfit ?? ZERO;

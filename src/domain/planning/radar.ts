@@ -55,7 +55,11 @@ export function calculateRadar(costing: Costing, dayId: string): Radar {
     const unitPrice = earliest && costing.itemCosts.getUnitPrice(material);
     if (!earliest || !unitPrice) return [];
     const { oldPrice, oldPackQuantity, baseUnit } = earliest;
-    if (getPackQuantity(material).times(oldPrice).eq(toBig(material.packPrice ?? ZERO).times(oldPackQuantity))) {
+    if (
+      getPackQuantity(material)
+        .times(oldPrice)
+        .eq(toBig(material.packPrice ?? ZERO).times(oldPackQuantity))
+    ) {
       return [];
     }
     const baseline = getOldUnitPrice(earliest);
@@ -77,7 +81,8 @@ export function calculateRadar(costing: Costing, dayId: string): Radar {
   });
   entries.sort(
     (left, right) =>
-      compareDecimals(left.monthlyImpact, right.monthlyImpact) || compareText(left.material.name, right.material.name),
+      compareDecimals(left.monthlyImpact, right.monthlyImpact) ||
+      compareText(left.material.name, right.material.name),
   );
   return { entries, totalImpact: sumBy(entries, (entry) => entry.monthlyImpact) };
 }

@@ -86,7 +86,9 @@ export function prepareSimulation(costing: Costing, materialIds: ReadonlySet<str
 
   const exposures = costing.listCells().map((cell): CellExposure => {
     const selectedCost = multiply(getSelectedCost(cell.cost), cell.formula.terms.usageFactor);
-    const risePct = cell.isLoss ? ZERO : calculatePercentage(cell.unitProfit.plus(halfMinorUnit), selectedCost);
+    const risePct = cell.isLoss
+      ? ZERO
+      : calculatePercentage(cell.unitProfit.plus(halfMinorUnit), selectedCost);
     const thresholdPct = risePct && roundForComparison(risePct);
     return { cell, selectedCost, thresholdPct, lossRisePct: thresholdPct && roundUpToInteger(thresholdPct) };
   });
@@ -94,11 +96,14 @@ export function prepareSimulation(costing: Costing, materialIds: ReadonlySet<str
     .filter((exposure) => exposure.thresholdPct !== null)
     .sort(
       (left, right) =>
-        (left.thresholdPct ?? ZERO).cmp(right.thresholdPct ?? ZERO) || compareCellNames(left.cell, right.cell),
+        (left.thresholdPct ?? ZERO).cmp(right.thresholdPct ?? ZERO) ||
+        compareCellNames(left.cell, right.cell),
     );
 
   const { projectedNetProfit } = costing.getProjection();
-  const monthlySelectedCost = sumBy(exposures, ({ cell, selectedCost }) => multiply(selectedCost, cell.expectedUnits));
+  const monthlySelectedCost = sumBy(exposures, ({ cell, selectedCost }) =>
+    multiply(selectedCost, cell.expectedUnits),
+  );
   return {
     projectedNetProfit,
     monthlySelectedCost,

@@ -15,13 +15,18 @@ function suggestBundle(cells: readonly Cell[], addOnItems: ReadonlySet<Item>): B
     (left, right) => right.expectedUnits.cmp(left.expectedUnits) || compareCellNames(left, right),
   );
   const offer = findFirst(
-    cells.filter((cell) => cell !== primaryCell && addOnItems.has(cell.item)).flatMap((cell) => findCellOffer(cell) ?? []),
+    cells
+      .filter((cell) => cell !== primaryCell && addOnItems.has(cell.item))
+      .flatMap((cell) => findCellOffer(cell) ?? []),
     ({ cell: left }, { cell: right }) =>
       compareDecimals(right.unitProfit, left.unitProfit) || compareCellNames(left, right),
   );
   if (!primaryCell || !offer) return null;
   const { cell: addOnCell, offerPrice, offerUnitProfit, maxExtraUnits } = offer;
-  const extraUnits = getMinimum(roundDownToInteger(primaryCell.expectedUnits.times(ATTACH_RATE)), maxExtraUnits);
+  const extraUnits = getMinimum(
+    roundDownToInteger(primaryCell.expectedUnits.times(ATTACH_RATE)),
+    maxExtraUnits,
+  );
   return {
     kind: 'bundle',
     targets: [primaryCell.item, addOnCell.item, primaryCell.channel],

@@ -42,14 +42,26 @@ function findReferenceCell(itemCells: readonly Cell[]): Cell | null {
 function planPriceRise(cell: Cell, targetPrice: Big): PriceRise {
   const { formula } = cell;
   let firstStep = roundUpToPriceStep(cell.price.times(FIRST_STEP_FACTOR), formula.currency);
-  if (getSign(cell.unitProfit) < 0) firstStep = getMaximum(firstStep, findPriceForProfit(formula, ZERO) ?? ZERO);
+  if (getSign(cell.unitProfit) < 0)
+    firstStep = getMaximum(firstStep, findPriceForProfit(formula, ZERO) ?? ZERO);
   const suggestedPrice = getMinimum(firstStep, targetPrice);
   const newUnitProfit = calculateUnitProfit(formula, suggestedPrice);
   const addedProfit = multiply(newUnitProfit.minus(cell.unitProfit), cell.expectedUnits);
-  return { targets: [cell.item, cell.channel], addedProfit, cell, suggestedPrice, targetPrice, newUnitProfit };
+  return {
+    targets: [cell.item, cell.channel],
+    addedProfit,
+    cell,
+    suggestedPrice,
+    targetPrice,
+    newUnitProfit,
+  };
 }
 
-function suggestPriceRise(cell: Cell, referenceCell: Cell | null, targetMarginPct: Big): PriceRiseSuggestion | null {
+function suggestPriceRise(
+  cell: Cell,
+  referenceCell: Cell | null,
+  targetMarginPct: Big,
+): PriceRiseSuggestion | null {
   if (
     cell.channel.kind === 'deliveryApp' &&
     referenceCell &&
@@ -75,7 +87,10 @@ export function listPriceRises(cells: readonly Cell[]): PriceRiseSuggestion[] {
     const referenceCell = findReferenceCell(itemCells);
     return itemCells
       .filter((cell) => cell.isLoss || !isZero(cell.expectedUnits))
-      .flatMap((cell) => suggestPriceRise(cell, referenceCell, targetMarginsByChannel.get(cell.channel) ?? ZERO) ?? []);
+      .flatMap(
+        (cell) =>
+          suggestPriceRise(cell, referenceCell, targetMarginsByChannel.get(cell.channel) ?? ZERO) ?? [],
+      );
   });
 }
 

@@ -51,7 +51,12 @@ function listSurpluses(costing: Costing, { snapshot }: BasisMonth): Surplus[] {
 
 function rankOffer(cell: Cell): RankedOffer | null {
   const offer = findCellOffer(cell);
-  return offer && { ...offer, maxAddedProfit: roundForComparison(multiply(offer.offerUnitProfit, offer.maxExtraUnits)) };
+  return (
+    offer && {
+      ...offer,
+      maxAddedProfit: roundForComparison(multiply(offer.offerUnitProfit, offer.maxExtraUnits)),
+    }
+  );
 }
 
 function findBestOffer(
@@ -72,9 +77,15 @@ function findBestOffer(
     const { cell, maxExtraUnits, offerUnitProfit } = offer;
     const quantityPerUnit = multiply(getQuantityPerUnit(cell.cost), cell.formula.terms.usageFactor);
     if (getSign(quantityPerUnit) === 0) continue;
-    const extraUnits = getMinimum(roundDownToInteger(divide(surplus.quantity, quantityPerUnit)), maxExtraUnits);
+    const extraUnits = getMinimum(
+      roundDownToInteger(divide(surplus.quantity, quantityPerUnit)),
+      maxExtraUnits,
+    );
     const addedProfit = multiply(offerUnitProfit, extraUnits);
-    if (!best || (compareDecimals(best.addedProfit, addedProfit) || compareCellNames(cell, best.offer.cell)) < 0) {
+    if (
+      !best ||
+      (compareDecimals(best.addedProfit, addedProfit) || compareCellNames(cell, best.offer.cell)) < 0
+    ) {
       best = { offer, extraUnits, addedProfit };
     }
   }

@@ -72,7 +72,9 @@ function getDismissedPrice(suggestion: Suggestion): string {
 function isDismissed({ suggestionDismissals }: BusinessRecords, suggestion: Suggestion): boolean {
   const dismissal = suggestionDismissals.get(getSuggestionId(suggestion));
   if (!dismissal) return false;
-  return dismissal.suggestedPrice === null || toBig(dismissal.suggestedPrice).eq(getDismissedPrice(suggestion));
+  return (
+    dismissal.suggestedPrice === null || toBig(dismissal.suggestedPrice).eq(getDismissedPrice(suggestion))
+  );
 }
 
 /** `dayId` is today in the business's time zone. */
@@ -86,8 +88,14 @@ export function rankSuggestions(costing: Costing, dayId: string): RankedSuggesti
     ...listBundles(cells, calculateQuadrants(costing)),
   ];
   const sorted = candidates
-    .filter((suggestion) => getSign(suggestion.addedProfit) > 0 || (isPriceRise(suggestion) && suggestion.cell.isLoss))
-    .map((suggestion) => ({ suggestion, profit: roundMoney(suggestion.addedProfit, records.business.currency) }))
+    .filter(
+      (suggestion) =>
+        getSign(suggestion.addedProfit) > 0 || (isPriceRise(suggestion) && suggestion.cell.isLoss),
+    )
+    .map((suggestion) => ({
+      suggestion,
+      profit: roundMoney(suggestion.addedProfit, records.business.currency),
+    }))
     .sort(
       (left, right) =>
         right.profit.cmp(left.profit) ||
@@ -108,7 +116,10 @@ export function listUnfixableLosses(costing: Costing): UnfixableLoss[] {
     .sort(compareCellNames)
     .map((cell) => {
       const { terms, retainedRate } = cell.formula;
-      return { cell, commissionPct: calculatePercentage(terms.netRate.minus(retainedRate), terms.netRate) ?? ZERO };
+      return {
+        cell,
+        commissionPct: calculatePercentage(terms.netRate.minus(retainedRate), terms.netRate) ?? ZERO,
+      };
     });
 }
 
@@ -126,15 +137,7 @@ export function createRestoreChanges(suggestion: Suggestion): RecordChange[] {
   return [{ action: 'delete', type: 'suggestionDismissal', id: getSuggestionId(suggestion) }];
 }
 
-/** Sets the price in the cell's channel alone. `undoChanges` brings back the earlier one, or the base price. */
-export function createApplyPriceChanges(
-  records: BusinessRecords,
-  cell: Cell,
-  price: Big,
-): { changes: RecordChange[]; undoChanges: RecordChange[] } {
-  const fields = { price: records.channelPrices.get(cell.id)?.price ?? null };
-  return {
-    changes: [createCellPriceChange(records, cell.item.id, cell.channel.id, { price })],
-    undoChanges: [{ action: 'update', type: 'channelPrice', id: cell.id, fields }],
-  };
+/** Sets the price in the cell's channel alone. */
+export function createApplyPriceChanges(records: BusinessRecords, cell: Cell, price: Big): RecordChange[] {
+  return [createCellPriceChange(records, cell.item.id, cell.channel.id, { price })];
 }

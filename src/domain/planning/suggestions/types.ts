@@ -71,4 +71,5 @@ export interface BundleSuggestion extends Offer {
 
 export type PriceRiseSuggestion = PriceSuggestion | DeliveryPriceSuggestion;
 
-export type Suggestion = PriceRiseSuggestion | SupplierRiseSuggestion | SlowStockSuggestion | BundleSuggestion;
+export type Suggestion =
+  PriceRiseSuggestion | SupplierRiseSuggestion | SlowStockSuggestion | BundleSuggestion;
