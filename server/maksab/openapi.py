@@ -1,15 +1,17 @@
 """Collects the routes' declared schemas into the OpenAPI document."""
 
 from collections.abc import Callable, Mapping
-from typing import Any, TypeVar, cast
+from typing import cast
 
+import flask
 from pydantic import BaseModel
 from spectree import Response, SecurityScheme, SpecTree
 from spectree.models import SecureType, SecuritySchemeData
 
 from maksab.schemas import ErrorResponse
 
-View = TypeVar("View", bound=Callable[..., Any])
+View = Callable[..., BaseModel | flask.Response | tuple[BaseModel, int]]
+DocumentedView = Callable[..., flask.Response]
 
 specification = SpecTree(
     "flask",
@@ -33,7 +35,7 @@ def document_operation(
     query: type[BaseModel] | None = None,
     form: type[BaseModel] | None = None,
     is_public: bool = False,
-) -> Callable[[View], View]:
+) -> Callable[[View], DocumentedView]:
     """Publish a view in the OpenAPI document, and serialize the model that it returns.
 
     `errors` lists the view's own error statuses. The view validates its input with `maksab.parsing`.
@@ -41,7 +43,7 @@ def document_operation(
     error_statuses = {*errors, 400, 413, 503} | (set() if is_public else {401})
     models = {**dict.fromkeys(error_statuses, ErrorResponse), **responses}
 
-    def decorate_view(view: View) -> View:
+    def decorate_view(view: View) -> DocumentedView:
         decorator = specification.validate(
             json=json,
             query=query,
@@ -51,6 +53,6 @@ def document_operation(
             operation_id=view.__name__,
             skip_validation=True,
         )
-        return cast(View, decorator(view))
+        return cast(DocumentedView, decorator(view))
 
     return decorate_view

@@ -1,0 +1,3 @@
+from flask import Blueprint
+
+blueprint = Blueprint("billing", __name__, cli_group=None)

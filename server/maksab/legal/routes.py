@@ -1,0 +1,3 @@
+from flask import Blueprint
+
+blueprint = Blueprint("legal", __name__, template_folder="templates")

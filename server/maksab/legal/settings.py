@@ -1,0 +1,5 @@
+from pydantic_settings import BaseSettings
+
+
+class LegalSettings(BaseSettings):
+    """Settings of the privacy and terms pages."""
