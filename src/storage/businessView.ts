@@ -1,12 +1,9 @@
-import type { BusinessRecords, MonthRecord } from '@/domain/records';
+import { canBeBasisMonth } from '@/domain/months/basisMonth';
+import type { BusinessRecords } from '@/domain/records';
 
 import { applyRecords, BASE_PARTITION_KEYS, type BusinessTables, EMPTY_TABLES } from './businessTables';
 import { groupByPartition, type RecordDatabase } from './recordDatabase';
 import { getMonthPartitionKeys, getPartitionMonthId, type StoredRecord } from './storedRecord';
-
-function canBeBasisMonth(record: MonthRecord | null | undefined): boolean {
-  return record?.status === 'closed' && !record.isExcludedFromBasis;
-}
 
 function hasBusiness(tables: BusinessTables): tables is BusinessRecords {
   return tables.business !== null;
