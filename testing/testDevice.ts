@@ -107,7 +107,8 @@ export class TestDevice {
     return this.records.materials.get(materialId)?.packPrice;
   }
 
-  signIn(email = TEST_EMAIL) {
+  async signIn(email = TEST_EMAIL) {
+    await this.session.requestCode(email, 'en');
     return this.session.signIn(email, TEST_CODE);
   }
 
