@@ -3,11 +3,12 @@
 import logging
 
 from flask import Flask, Response
+from flask_limiter import RateLimitExceeded
 from kombu.exceptions import OperationalError as BrokerError
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError as DatabaseError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
-from werkzeug.exceptions import HTTPException
+from werkzeug.exceptions import HTTPException, MethodNotAllowed
 
 from maksab.schemas import ErrorResponse, FieldError
 
@@ -50,6 +51,9 @@ def list_field_errors(error: ValidationError, skipped_path_parts: int = 0) -> li
 def convert_to_api_error(error: Exception) -> ApiError:
     if isinstance(error, ApiError):
         return error
+    if isinstance(error, RateLimitExceeded) and error.response is not None:
+        message = "This IP address has sent too many requests."
+        return ApiError(429, "rate_limited", message, retry_after_seconds=int(error.response.headers["Retry-After"]))
     if isinstance(error, HTTPException) and error.code is not None and error.code < 500:
         return ApiError(error.code, HTTP_ERROR_CODES.get(error.code, "invalid_request"), error.description or "")
     if isinstance(error, OUTAGE_ERRORS):
@@ -62,9 +66,9 @@ def convert_to_api_error(error: Exception) -> ApiError:
 def build_error_response(error: Exception) -> Response:
     api_error = convert_to_api_error(error)
     response = Response(api_error.body.model_dump_json(exclude_none=True), api_error.status)
-    if isinstance(error, HTTPException):
-        response.headers.update(error.get_headers())
     response.content_type = "application/json"
+    if isinstance(error, MethodNotAllowed):
+        response.allow.update(error.valid_methods or [])
     if api_error.body.retry_after_seconds is not None:
         response.headers["Retry-After"] = str(api_error.body.retry_after_seconds)
     if api_error.status == 401:

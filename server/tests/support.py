@@ -1,6 +1,7 @@
 """Test doubles, builders and clients."""
 
 import re
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from uuid import UUID
@@ -84,7 +85,7 @@ class SocketListener:
         self.client.disconnect()
 
 
-def build_record(record_type, record_id, payload, **sync_fields):
+def build_record(record_type, record_id, payload, /, **sync_fields):
     return {
         "type": record_type,
         "id": record_id,
@@ -119,3 +120,13 @@ def build_business(country="BH", **sync_fields):
         "language": "en",
     }
     return build_record("business", "business", payload, **sync_fields)
+
+
+def get_error(response):
+    return response.status_code, response.json["code"]
+
+
+def run_concurrently(function, arguments):
+    arguments = list(arguments)
+    with ThreadPoolExecutor(len(arguments)) as executor:
+        return list(executor.map(function, arguments))

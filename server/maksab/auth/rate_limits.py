@@ -4,12 +4,11 @@ import math
 import time
 from ipaddress import IPv6Address, ip_address, ip_network
 
-from flask import Flask, request
+from flask import Flask, Response, request
 from flask_limiter import Limiter, RequestLimit
 
 from maksab.config import Config
 from maksab.context import get_config
-from maksab.errors import ApiError
 
 
 def get_client_key() -> str:
@@ -23,14 +22,12 @@ def get_client_key() -> str:
     return str(address)
 
 
-def raise_rate_limited(limit: RequestLimit) -> None:
-    retry_after_seconds = max(1, math.ceil(limit.reset_at - time.time()))
-    raise ApiError(
-        429, "rate_limited", "This IP address has sent too many requests.", retry_after_seconds=retry_after_seconds
-    )
+def build_breach_response(limit: RequestLimit) -> Response:
+    """Carry the remaining time to the error handler. Flask-Limiter takes an exception here for a storage failure."""
+    return Response(status=429, headers={"Retry-After": str(max(1, math.ceil(limit.reset_at - time.time())))})
 
 
-limiter = Limiter(get_client_key, on_breach=raise_rate_limited, in_memory_fallback_enabled=True)
+limiter = Limiter(get_client_key, on_breach=build_breach_response, in_memory_fallback_enabled=True)
 
 limit_code_requests = limiter.shared_limit(
     lambda: f"{get_config().code_requests_per_ip_per_hour}/hour", scope="code_requests"
