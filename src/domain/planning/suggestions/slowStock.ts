@@ -1,4 +1,4 @@
-import type Big from 'big.js';
+import Big from 'big.js';
 
 import { findFirst, groupBy } from '../../collections';
 import { type Cell, compareCellNames } from '../../costing/cell';
@@ -11,6 +11,7 @@ import {
   multiply,
   roundDownToInteger,
   roundForComparison,
+  STORAGE_PLACES,
   toBig,
   ZERO,
 } from '../../decimal';
@@ -21,6 +22,9 @@ import { getBaseUnit, toDisplayQuantity } from '../../units';
 import { findMaterialUsers } from '../materialUsers';
 import { type CellOffer, findCellOffer } from './offers';
 import type { SlowStockSuggestion } from './types';
+
+/** A snapshot's quantities are cut to this, so a smaller excess is a tie. */
+const SNAPSHOT_RESOLUTION = new Big(`1e-${STORAGE_PLACES}`);
 
 interface Surplus {
   material: Material;
@@ -45,7 +49,9 @@ function listSurpluses(costing: Costing, { snapshot }: BasisMonth): Surplus[] {
     if (!material || getBaseUnit(material.packUnit) !== unit) return [];
     const quantity = toBig(bought).minus(required);
     const expectedQuantity = costing.getRequiredQuantities().get(id)?.quantity ?? ZERO;
-    return compareDecimals(quantity, expectedQuantity) > 0 ? [{ material, quantity }] : [];
+    return compareDecimals(quantity.minus(expectedQuantity), SNAPSHOT_RESOLUTION) >= 0
+      ? [{ material, quantity }]
+      : [];
   });
 }
 
