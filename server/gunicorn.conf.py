@@ -1,5 +1,6 @@
 """gunicorn reads this file from the working directory."""
 
+import gc
 import os
 
 from maksab.logs import build_logging_config
@@ -20,3 +21,8 @@ graceful_timeout = 15
 control_socket_disable = True
 
 logconfig_dict = build_logging_config()
+
+
+def post_worker_init(_worker: object) -> None:
+    # A page of records allocates enough to trigger full collections, which would otherwise visit every imported object.
+    gc.freeze()

@@ -84,30 +84,39 @@ def decode_identity(token: str | None) -> Identity:
     return Identity(account_id=UUID(claims["sub"]), session_id=UUID(claims["sid"]))
 
 
+def check_session(session: Session, identity: Identity) -> None:
+    """Raise a 401 unless the identity's session is still valid, and record its use."""
+    now = datetime.now(UTC)
+    row = session.execute(
+        SELECT_LAST_USED_AT, {"account_id": identity.account_id, "session_id": identity.session_id}
+    ).first()
+    if row is None:
+        raise AccountDeletedError
+    if row.last_used_at is None or row.last_used_at < get_idle_cutoff(now):
+        raise UnauthorizedError
+    if row.last_used_at < now - LAST_USED_RESOLUTION:
+        session.execute(
+            update(DeviceSession)
+            .filter_by(account_id=identity.account_id, id=identity.session_id)
+            .values(last_used_at=now)
+        )
+
+
 def authenticate_token(token: str | None) -> Identity:
     identity = decode_identity(token)
-    now = datetime.now(UTC)
     with begin_transaction() as session:
-        row = session.execute(
-            SELECT_LAST_USED_AT, {"account_id": identity.account_id, "session_id": identity.session_id}
-        ).first()
-        if row is None:
-            raise AccountDeletedError
-        if row.last_used_at is None or row.last_used_at < get_idle_cutoff(now):
-            raise UnauthorizedError
-        if row.last_used_at < now - LAST_USED_RESOLUTION:
-            session.execute(
-                update(DeviceSession)
-                .filter_by(account_id=identity.account_id, id=identity.session_id)
-                .values(last_used_at=now)
-            )
+        check_session(session, identity)
     return identity
+
+
+def get_bearer_token() -> str | None:
+    authorization = request.authorization
+    return authorization.token if authorization and authorization.type == "bearer" else None
 
 
 def authenticate_request() -> Identity:
     """Return who sent the current request, or raise a 401. Call it before reading the body."""
-    authorization = request.authorization
-    return authenticate_token(authorization.token if authorization and authorization.type == "bearer" else None)
+    return authenticate_token(get_bearer_token())
 
 
 def list_session_ids(session: Session, account_id: UUID) -> Sequence[UUID]:

@@ -11,7 +11,9 @@ from maksab.database import Base
 
 class Record(Base):
     __tablename__ = "records"
-    __table_args__ = (Index(None, "account_id", "revision", unique=True),)
+    # Every revision is above 0. The predicate keeps this index from lookups by key, for which the planner would choose
+    # it for an account that is missing from the statistics, and then scan the whole account once per key.
+    __table_args__ = (Index(None, "account_id", "revision", unique=True, postgresql_where="revision > 0"),)
 
     account_id: Mapped[UUID] = mapped_column(ForeignKey("accounts.id", ondelete="CASCADE"), primary_key=True)
     type: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)

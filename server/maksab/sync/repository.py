@@ -46,13 +46,15 @@ UPSERT_RECORDS = text("""
         is_deleted = excluded.is_deleted, byte_count = excluded.byte_count, payload = excluded.payload
 """)
 
-# The first record is returned whatever its size, so that a pull always advances.
+# The first record is returned whatever its size, so that a pull always advances. The LIMIT is a subquery
+# because the planner then reads the index in order even when it underestimates the account; with a constant it can
+# choose to sort all of the account's records for every page.
 SELECT_PAGE = text(f"""
     SELECT CAST(coalesce(json_agg(wire_record ORDER BY revision), '[]') AS text), max(revision)
     FROM (
         SELECT *, sum(byte_count) OVER (ORDER BY revision ROWS UNBOUNDED PRECEDING) AS total_byte_count
-        FROM records WHERE account_id = :account_id AND revision > :since_revision
-        ORDER BY revision LIMIT :max_records
+        FROM records WHERE account_id = :account_id AND revision > :since_revision AND revision > 0
+        ORDER BY revision LIMIT (SELECT :max_records)
     ) AS page, LATERAL (SELECT {WIRE_COLUMNS_SQL}) AS wire_record
     WHERE total_byte_count <= :max_bytes OR total_byte_count = byte_count
 """)

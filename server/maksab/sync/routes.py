@@ -9,7 +9,13 @@ from flask import Blueprint, Response
 from sqlalchemy import update
 
 from maksab.ai.usage import read_usage
-from maksab.auth.sessions import authenticate_request, list_session_ids
+from maksab.auth.sessions import (
+    authenticate_request,
+    check_session,
+    decode_identity,
+    get_bearer_token,
+    list_session_ids,
+)
 from maksab.billing.entitlements import read_entitlement
 from maksab.context import begin_transaction, get_config
 from maksab.openapi import document_operation
@@ -29,13 +35,14 @@ blueprint = Blueprint("sync", __name__, cli_group=None)
 @document_operation(query=PullQuery, responses={200: PullResponse})
 def pull_records() -> Response:
     """Return the records that changed after the cursor, oldest change first."""
-    account_id = authenticate_request().account_id
-    query = parse_query(PullQuery)
+    identity = decode_identity(get_bearer_token())
     now = datetime.now(UTC)
+    # The most frequent request authenticates inside its own transaction, which saves a second one.
     with begin_transaction() as session:
-        page = read_changes(session, account_id, query)
-        entitlement = read_entitlement(session, account_id, now)
-        usage = read_usage(session, account_id, now)
+        check_session(session, identity)
+        page = read_changes(session, identity.account_id, parse_query(PullQuery))
+        entitlement = read_entitlement(session, identity.account_id, now)
+        usage = read_usage(session, identity.account_id, now)
     body = {
         "records": orjson.Fragment(page.records_json),
         "cursor": page.cursor,

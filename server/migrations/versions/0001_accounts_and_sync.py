@@ -54,7 +54,13 @@ def upgrade() -> None:
         sa.Column("byte_count", sa.Integer, nullable=False),
         sa.Column("payload", JSONB, nullable=False),
     )
-    op.create_index("ix_records_account_id_revision", "records", ["account_id", "revision"], unique=True)
+    op.create_index(
+        "ix_records_account_id_revision",
+        "records",
+        ["account_id", "revision"],
+        unique=True,
+        postgresql_where="revision > 0",
+    )
     op.create_table("sync_generation", sa.Column("id", sa.Uuid, primary_key=True))
     op.execute("INSERT INTO sync_generation (id) VALUES (gen_random_uuid())")
     op.create_table(

@@ -3,8 +3,10 @@ from datetime import UTC, datetime, timedelta
 import pytest
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
+from sqlalchemy import text
 
 from maksab.schemas import format_timestamp
+from maksab.sync.repository import SELECT_VERSIONS, build_key_parameters
 from tests.support import build_material, run_concurrently
 
 OLDER = "2025-01-01T09:59:59.999Z"
@@ -179,3 +181,14 @@ def test_any_order_of_pushes_keeps_each_record_at_its_greatest_version(sign_in, 
         (record for batch in batches for record in batch), key=lambda record: (record["updatedAt"], record["deviceId"])
     )
     assert {record["id"]: record for record in stored_records} == {record["id"]: record for record in ascending}
+
+
+def test_account_missing_from_the_statistics_is_searched_by_primary_key(device, sign_in, engine):
+    sign_in("other@example.com").push(*(build_material(f"material-{index}") for index in range(1000)))
+    parameters = build_key_parameters(device.account_id, [("material", "flour")])
+
+    with engine.connect() as connection:
+        connection.execute(text("ANALYZE records"))
+        plan = "\n".join(connection.scalars(text(f"EXPLAIN {SELECT_VERSIONS.text}"), parameters))
+
+    assert "Index Scan using pk_records" in plan
