@@ -19,9 +19,17 @@ interface Locale {
 
 const LocaleContext = createContext<Locale>({ language: 'en', digitStyle: 'latin', businessType: 'food' });
 
-export function LocaleProvider({ language, digitStyle, businessType, children }: Locale & { children: ReactNode }) {
+export function LocaleProvider({
+  language,
+  digitStyle,
+  businessType,
+  children,
+}: Locale & { children: ReactNode }) {
   const i18n = useMemo(() => createI18n(language, digitStyle), [language, digitStyle]);
-  const locale = useMemo(() => ({ language, digitStyle, businessType }), [language, digitStyle, businessType]);
+  const locale = useMemo(
+    () => ({ language, digitStyle, businessType }),
+    [language, digitStyle, businessType],
+  );
   return (
     <LocaleContext value={locale}>
       <I18nextProvider i18n={i18n}>{children}</I18nextProvider>

@@ -33,7 +33,9 @@ export function createFormat({ t, direction, digitStyle, currency, country }: Fo
   }
 
   function formatNumber(value: Decimal | number, maxFractionDigits = 3): string {
-    return localizeNumber(formatDecimal(typeof value === 'number' ? String(value) : value, maxFractionDigits));
+    return localizeNumber(
+      formatDecimal(typeof value === 'number' ? String(value) : value, maxFractionDigits),
+    );
   }
 
   function formatMonthName(monthId: string, length: 'long' | 'short' = 'long'): string {

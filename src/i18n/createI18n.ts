@@ -16,6 +16,8 @@ declare module 'i18next' {
   }
 }
 
+export const LANGUAGES = ['ar', 'en'] as const;
+
 export function getDirection(language: Language): Direction {
   return language === 'ar' ? 'rtl' : 'ltr';
 }

@@ -35,7 +35,11 @@ it('has the same placeholders in both languages', () => {
 
 it.each(['en', 'ar'])('has every plural form in %s', (language) => {
   const keys = new Set(listKeys(language));
-  const pluralKeys = new Set(listKeys('en').filter((key) => PLURAL_SUFFIX.test(key)).map(getBaseKey));
+  const pluralKeys = new Set(
+    listKeys('en')
+      .filter((key) => PLURAL_SUFFIX.test(key))
+      .map(getBaseKey),
+  );
 
   const missingKeys = [...keys]
     .filter((key) => PLURAL_SUFFIX.test(key) || pluralKeys.has(getBaseKey(key)))

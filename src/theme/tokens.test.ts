@@ -23,6 +23,7 @@ const TEXT_PAIRS = [
   ['text', 'thumb'],
   ['on-primary', 'primary'],
   ['on-hero', 'hero'],
+  ['on-hero', 'hero-loss'],
   ['background', 'text'],
 ];
 

@@ -20,7 +20,9 @@ export function MoneyLine({ label, amount, markerColor, isTotal = false, isSigne
   const weight = isTotal ? 'semibold' : 'regular';
   return (
     <View accessible className="flex-row items-center gap-3">
-      {markerColor !== undefined && <View className="h-2.5 w-2.5 rounded-full" style={{ backgroundColor: markerColor }} />}
+      {markerColor !== undefined && (
+        <View className="h-2.5 w-2.5 rounded-full" style={{ backgroundColor: markerColor }} />
+      )}
       <Text weight={weight} color={color} className="flex-1">
         {label}
       </Text>

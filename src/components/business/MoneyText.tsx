@@ -43,12 +43,25 @@ interface MoneyFigureProps {
 }
 
 /** The one large figure of a screen or card, with its currency. */
-export function MoneyFigure({ amount, variant = 'display', color = 'text', suffix, className, testID }: MoneyFigureProps) {
+export function MoneyFigure({
+  amount,
+  variant = 'display',
+  color = 'text',
+  suffix,
+  className,
+  testID,
+}: MoneyFigureProps) {
   const format = useFormat();
   const isLong = format.money(amount).length > MAX_DISPLAY_LENGTH;
   return (
     <View className={mergeClasses('flex-row flex-wrap items-baseline gap-x-2', className)}>
-      <MoneyText amount={amount} variant={isLong ? 'title' : variant} weight="bold" color={color} testID={testID} />
+      <MoneyText
+        amount={amount}
+        variant={isLong ? 'title' : variant}
+        weight="bold"
+        color={color}
+        testID={testID}
+      />
       <Text variant="heading" color={color} aria-hidden={suffix === undefined}>
         {suffix ?? format.currencyLabel}
       </Text>

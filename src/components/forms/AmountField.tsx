@@ -60,7 +60,10 @@ export function AmountInput({
   const inputRef = useRef<NativeTextInput>(null);
   const isUntouched = useRef(true);
   const [caretIndex, setCaretIndex] = useState<number | null>(null);
-  const isActive = useStore(store, ({ activeInput }) => activeInput !== null && activeInput === inputRef.current);
+  const isActive = useStore(
+    store,
+    ({ activeInput }) => activeInput !== null && activeInput === inputRef.current,
+  );
   // Only digits are rewritten, since the same text is parsed: a typed comma must keep its meaning.
   const displayedText = /^[\d.×÷+]*$/.test(value) ? localizeDigits(value, digitStyle) : value;
 

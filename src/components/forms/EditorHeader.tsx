@@ -1,20 +1,20 @@
 import { Pressable, View } from 'react-native';
 
+import { useSaveSettings } from '@/components/business/useSave';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { Text } from '@/components/ui/Text';
 import { useLocale, useText } from '@/i18n/LocaleProvider';
-import { useChangeSettings } from '@/stores/useSettings';
 
 export function LanguageButton() {
   const t = useText('common');
   const { language } = useLocale();
-  const changeSettings = useChangeSettings();
+  const saveSettings = useSaveSettings();
   return (
     <Pressable
       role="button"
       accessibilityLabel={t('otherLanguage.label')}
-      onPress={() => void changeSettings({ language: language === 'ar' ? 'en' : 'ar' })}
+      onPress={() => void saveSettings({ language: language === 'ar' ? 'en' : 'ar' })}
       className="h-11 w-11 items-center justify-center active:opacity-60"
     >
       <View className="h-8 w-9 items-center justify-center rounded-lg bg-track">

@@ -1,7 +1,13 @@
 import { z } from 'zod';
 
 import { toNullableStoredDecimal } from '@/domain/decimal';
-import { normalizeName, parseField, validateName, type DecimalRule, type FieldError } from '@/domain/validation';
+import {
+  normalizeName,
+  parseField,
+  validateName,
+  type DecimalRule,
+  type FieldError,
+} from '@/domain/validation';
 
 // A form keeps each error as a string. It holds the typed error, not its wording, so that a message that is
 // already on screen follows a change of language.

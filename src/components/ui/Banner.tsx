@@ -21,7 +21,13 @@ interface BannerProps {
 }
 
 /** A note, warning or error in the flow of a screen, with an optional way forward. */
-export function Banner({ message, title, tone = 'primary', icon = DEFAULT_ICONS[tone], action }: BannerProps) {
+export function Banner({
+  message,
+  title,
+  tone = 'primary',
+  icon = DEFAULT_ICONS[tone],
+  action,
+}: BannerProps) {
   return (
     <View
       role={tone === 'loss' ? 'alert' : undefined}

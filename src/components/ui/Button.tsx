@@ -55,7 +55,11 @@ export function Button({
         className,
       )}
     >
-      {isLoading ? <ActivityIndicator color={colors[color]} /> : icon && <Icon name={icon} size={20} color={color} />}
+      {isLoading ? (
+        <ActivityIndicator color={colors[color]} />
+      ) : (
+        icon && <Icon name={icon} size={20} color={color} />
+      )}
       <Text
         variant={variant === 'plain' ? 'control' : 'body'}
         weight="semibold"
@@ -78,7 +82,14 @@ interface IconButtonProps {
   className?: string;
 }
 
-export function IconButton({ icon, accessibilityLabel, onPress, color, isDisabled, className }: IconButtonProps) {
+export function IconButton({
+  icon,
+  accessibilityLabel,
+  onPress,
+  color,
+  isDisabled,
+  className,
+}: IconButtonProps) {
   return (
     <Pressable
       role="button"

@@ -35,7 +35,9 @@ interface RowGroupSliceProps {
 /** One row's slice of a RowGroup, for virtualized lists, which render each row by itself. */
 export function RowGroupSlice({ isFirst, isLast, children }: RowGroupSliceProps) {
   return (
-    <View className={`overflow-hidden bg-card ${isFirst ? 'rounded-t-card' : ''} ${isLast ? 'rounded-b-card' : ''}`}>
+    <View
+      className={`overflow-hidden bg-card ${isFirst ? 'rounded-t-card' : ''} ${isLast ? 'rounded-b-card' : ''}`}
+    >
       {!isFirst && <Divider className="mx-4" />}
       {children}
     </View>

@@ -37,8 +37,15 @@ export function Chips<Value extends string>({
             }}
             className="min-h-11 max-w-64 py-1 active:opacity-60"
           >
-            <View className={`grow justify-center rounded-full px-4 ${isSelected ? 'bg-primary' : 'bg-track'}`}>
-              <Text variant="control" weight="semibold" color={isSelected ? 'on-primary' : 'text'} numberOfLines={1}>
+            <View
+              className={`grow justify-center rounded-full px-4 ${isSelected ? 'bg-primary' : 'bg-track'}`}
+            >
+              <Text
+                variant="control"
+                weight="semibold"
+                color={isSelected ? 'on-primary' : 'text'}
+                numberOfLines={1}
+              >
                 {option.label}
               </Text>
             </View>
@@ -49,7 +56,12 @@ export function Chips<Value extends string>({
   );
   if (!isScrollable) return chips;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" className="shrink-0 grow-0">
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="shrink-0 grow-0"
+    >
       {chips}
     </ScrollView>
   );

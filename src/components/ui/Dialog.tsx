@@ -68,7 +68,10 @@ export function useDialog() {
 
     async function confirm(content: DialogContent & { confirmLabel: string; isDestructive?: boolean }) {
       const variant = content.isDestructive ? 'danger' : 'primary';
-      const value = await choose({ ...content, actions: [{ value: 'confirm', label: content.confirmLabel, variant }] });
+      const value = await choose({
+        ...content,
+        actions: [{ value: 'confirm', label: content.confirmLabel, variant }],
+      });
       return value !== null;
     }
 
@@ -122,7 +125,13 @@ export function useDialogDismissal(): () => boolean {
   };
 }
 
-function DialogCard({ request, onClose }: { request: DialogRequest; onClose: (value: string | null) => void }) {
+function DialogCard({
+  request,
+  onClose,
+}: {
+  request: DialogRequest;
+  onClose: (value: string | null) => void;
+}) {
   const t = useText('common');
   const { title, message, icon, tone, actions, cancelLabel } = request;
   return (

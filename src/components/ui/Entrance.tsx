@@ -19,9 +19,5 @@ export function Entrance({ distance = 0, style, children }: EntranceProps) {
     opacity: progress.get(),
     transform: [{ translateY: (1 - progress.get()) * distance }],
   }));
-  return (
-    <Animated.View style={[style, animatedStyle]}>
-      {children}
-    </Animated.View>
-  );
+  return <Animated.View style={[style, animatedStyle]}>{children}</Animated.View>;
 }

@@ -55,7 +55,11 @@ export function TabHeader({ title, overline, onTitlePress, actions }: TabHeaderP
           </Text>
         )}
         {onTitlePress ? (
-          <Pressable role="button" onPress={() => onTitlePress()} className="min-h-11 flex-row items-center active:opacity-60">
+          <Pressable
+            role="button"
+            onPress={() => onTitlePress()}
+            className="min-h-11 flex-row items-center active:opacity-60"
+          >
             {titleText}
             <Icon name="menu-down" size={28} />
           </Pressable>

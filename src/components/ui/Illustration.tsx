@@ -11,7 +11,13 @@ const RECEIPT_PATH =
   'M62 14h68a8 8 0 0 1 8 8v104l-10.5-7-10.5 7-10.5-7-10.5 7-10.5-7-10.5 7-10.5-7-10.5 7V22a8 8 0 0 1 8-8z';
 
 /** The one family of pictures: a receipt that carries the subject's icon, under a pointed arch, with coins. */
-export function Illustration({ icon, tone = 'primary' }: { icon: IconName; tone?: Exclude<Tone, 'secondary'> }) {
+export function Illustration({
+  icon,
+  tone = 'primary',
+}: {
+  icon: IconName;
+  tone?: Exclude<Tone, 'secondary'>;
+}) {
   const { colors } = useTheme();
   const tint = colors[`${tone}-tint`];
   return (
@@ -19,7 +25,13 @@ export function Illustration({ icon, tone = 'primary' }: { icon: IconName; tone?
       <Svg width={192} height={160} viewBox="0 -12 192 160">
         <Path d="M26 138V66C26 28 62 6 96-10c34 16 70 38 70 76v72z" fill={tint} />
         <Rect x={8} y={136} width={176} height={4} rx={2} fill={colors.border} />
-        <Path d={RECEIPT_PATH} fill={colors.card} stroke={colors[tone]} strokeWidth={2} strokeLinejoin="round" />
+        <Path
+          d={RECEIPT_PATH}
+          fill={colors.card}
+          stroke={colors[tone]}
+          strokeWidth={2}
+          strokeLinejoin="round"
+        />
         <Circle cx={96} cy={52} r={26} fill={tint} />
         <Rect x={68} y={88} width={32} height={5} rx={2.5} fill={colors.border} />
         <Rect x={110} y={88} width={14} height={5} rx={2.5} fill={colors.border} />

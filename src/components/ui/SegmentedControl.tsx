@@ -44,7 +44,9 @@ export function SegmentedControl<Value extends string>({
             }}
             className="min-h-11 min-w-11 shrink grow px-0.5 py-1 active:opacity-60"
           >
-            <View className={`grow justify-center rounded-[9px] px-1 ${isSelected ? 'bg-thumb' : 'bg-transparent'}`}>
+            <View
+              className={`grow justify-center rounded-[9px] px-1 ${isSelected ? 'bg-thumb' : 'bg-transparent'}`}
+            >
               <Text
                 variant="control"
                 weight="semibold"

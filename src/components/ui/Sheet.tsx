@@ -46,10 +46,18 @@ export function Sheet({ title, subtitle, onClose, hasList = false, footer, child
           <Scrim onPress={onClose} />
           <KeyboardAvoidingView
             behavior="padding"
-            style={{ flex: 1, justifyContent: 'flex-end', marginTop: insets.top + 24, pointerEvents: 'box-none' }}
+            style={{
+              flex: 1,
+              justifyContent: 'flex-end',
+              marginTop: insets.top + 24,
+              pointerEvents: 'box-none',
+            }}
           >
             <Entrance distance={48} style={hasList ? { flex: 1 } : { flexShrink: 1 }}>
-              <View onAccessibilityEscape={onClose} className="shrink grow overflow-hidden rounded-t-sheet bg-card">
+              <View
+                onAccessibilityEscape={onClose}
+                className="shrink grow overflow-hidden rounded-t-sheet bg-card"
+              >
                 <View className="flex-row items-center gap-2 pb-1 pe-2 ps-4 pt-3">
                   <View className="flex-1">
                     <Text role="heading" variant="heading" numberOfLines={2}>
@@ -61,10 +69,19 @@ export function Sheet({ title, subtitle, onClose, hasList = false, footer, child
                       </Text>
                     )}
                   </View>
-                  <IconButton icon="close" color="secondary" accessibilityLabel={t('close')} onPress={onClose} />
+                  <IconButton
+                    icon="close"
+                    color="secondary"
+                    accessibilityLabel={t('close')}
+                    onPress={onClose}
+                  />
                 </View>
                 <NumberPadProvider>
-                  {hasList ? <View className="flex-1">{children}</View> : <ScrollBody isInSheet>{children}</ScrollBody>}
+                  {hasList ? (
+                    <View className="flex-1">{children}</View>
+                  ) : (
+                    <ScrollBody isInSheet>{children}</ScrollBody>
+                  )}
                   <BottomDock footer={footer} />
                 </NumberPadProvider>
               </View>

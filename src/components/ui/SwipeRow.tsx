@@ -29,7 +29,10 @@ export function SwipeRow({ actions, children }: { actions: SwipeAction[]; childr
   const revealedWidth = useSharedValue(0);
   const actionsWidth = actions.length * ACTION_WIDTH;
 
-  useEffect(() => revealedWidth.set(withTiming(isOpen ? actionsWidth : 0)), [revealedWidth, isOpen, actionsWidth]);
+  useEffect(
+    () => revealedWidth.set(withTiming(isOpen ? actionsWidth : 0)),
+    [revealedWidth, isOpen, actionsWidth],
+  );
 
   const swipe = Gesture.Pan()
     .runOnJS(true)
@@ -37,7 +40,9 @@ export function SwipeRow({ actions, children }: { actions: SwipeAction[]; childr
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onStart(({ velocityX }) => setIsOpen(velocityX * towardStart > 0));
 
-  const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: revealedWidth.get() * towardStart }] }));
+  const rowStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: revealedWidth.get() * towardStart }],
+  }));
 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">

@@ -63,5 +63,7 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <ToastMessage config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />;
+  return (
+    <ToastMessage config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+  );
 }

@@ -26,7 +26,10 @@ export const common = {
   listSeparator: ', ',
   andMore_one: '{{names}} and {{count}} more',
   andMore_other: '{{names}} and {{count}} more',
-  saveFailed: 'Could not save. Nothing was changed. Free some space on the phone and try again.',
+  saveFailed: {
+    title: 'Could not save',
+    message: 'Nothing was changed. Free some space on the phone and try again.',
+  },
   otherLanguage: { symbol: 'ع', label: 'التبديل إلى العربية' },
   discard: {
     title: 'Leave without saving?',
@@ -34,7 +37,13 @@ export const common = {
     confirm: 'Discard changes',
     cancel: 'Keep editing',
   },
-  pad: { divide: 'Divide', multiply: 'Multiply', add: 'Plus', decimalPoint: 'Decimal point', backspace: 'Backspace' },
+  pad: {
+    divide: 'Divide',
+    multiply: 'Multiply',
+    add: 'Plus',
+    decimalPoint: 'Decimal point',
+    backspace: 'Backspace',
+  },
   terms: {
     items: 'Menu',
     items_home: 'Products',

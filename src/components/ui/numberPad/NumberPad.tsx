@@ -62,7 +62,12 @@ function PadHeader() {
       </View>
       {display?.accessory}
       {hasNextInput && (
-        <IconButton icon="keyboard-close-outline" color="primary" accessibilityLabel={t('done')} onPress={closePad} />
+        <IconButton
+          icon="keyboard-close-outline"
+          color="primary"
+          accessibilityLabel={t('done')}
+          onPress={closePad}
+        />
       )}
     </View>
   );
@@ -82,7 +87,12 @@ const PadKeys = memo(function PadKeys() {
 
   function renderCharacterKey(key: PadKey, label: string, isOperator = false) {
     return (
-      <Key key={key} label={label} background={isOperator ? 'bg-primary-tint' : 'bg-background'} onPress={() => sendKey(key)}>
+      <Key
+        key={key}
+        label={label}
+        background={isOperator ? 'bg-primary-tint' : 'bg-background'}
+        onPress={() => sendKey(key)}
+      >
         <Text variant="title" weight="regular" color={isOperator ? 'primary' : 'text'}>
           {localizeDigits(key, digitStyle)}
         </Text>

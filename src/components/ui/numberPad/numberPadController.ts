@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import { createStore } from 'zustand';
 
-export type PadKey = `${0 | 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8 | 9}` | '.' | '÷' | '×' | '+' | 'backspace' | 'clear';
+export type PadKey =
+  `${0 | 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8 | 9}` | '.' | '÷' | '×' | '+' | 'backspace' | 'clear';
 
 /** What the focused input shows in the pad's header, and where the pad sends its keys. */
 export interface PadDisplay {
@@ -24,7 +25,11 @@ const SAME_LINE_TOLERANCE = 8;
 
 /** Tracks the inputs of one screen or sheet, and which of them the pad is typing into. */
 export function createNumberPadController() {
-  const store = createStore<NumberPadState>(() => ({ activeInput: null, display: null, hasNextInput: false }));
+  const store = createStore<NumberPadState>(() => ({
+    activeInput: null,
+    display: null,
+    hasNextInput: false,
+  }));
   const inputs = new Set<TextInput>();
 
   // Order comes from the layout, because rows are inserted and recycled. Inputs on one line keep their
@@ -32,7 +37,9 @@ export function createNumberPadController() {
   function findNextInput(input: TextInput): TextInput | undefined {
     const orderedInputs = [...inputs]
       .map((candidate) => ({ candidate, top: candidate.getBoundingClientRect().top }))
-      .sort((first, second) => (Math.abs(first.top - second.top) < SAME_LINE_TOLERANCE ? 0 : first.top - second.top))
+      .sort((first, second) =>
+        Math.abs(first.top - second.top) < SAME_LINE_TOLERANCE ? 0 : first.top - second.top,
+      )
       .map(({ candidate }) => candidate);
     return orderedInputs[orderedInputs.indexOf(input) + 1];
   }

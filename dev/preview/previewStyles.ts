@@ -1,0 +1,26 @@
+import { TYPE_SCALE } from '@/theme/tokens';
+
+// A native Text aligns left and right by the layout direction. CSS does not.
+const BASE_STYLES = `
+  html[dir='rtl'] .text-left { text-align: right !important; }
+  html[dir='rtl'] .text-right { text-align: left !important; }
+  input, textarea { outline: none; }
+  [role='switch'] { direction: ltr; }
+  * { scrollbar-width: none; }
+`;
+
+/** Imitates the phone's text size setting, which a browser does not have. */
+function createFontScaleStyles(fontScale: number): string {
+  return Object.entries(TYPE_SCALE)
+    .map(([variant, { fontSize, lineHeight, maxScale }]) => {
+      const scale = Math.min(fontScale, maxScale);
+      return `.text-${variant} { font-size: ${fontSize * scale}px !important; line-height: ${lineHeight * scale}px !important; }`;
+    })
+    .join('\n');
+}
+
+export function installPreviewStyles(fontScale: number): void {
+  const style = document.createElement('style');
+  style.textContent = BASE_STYLES + createFontScaleStyles(fontScale);
+  document.head.append(style);
+}

@@ -1,0 +1,5 @@
+import type { KeyValueStorage } from '@/services/keyValueStorage';
+
+export function createScanStandIns(_storage: KeyValueStorage) {
+  return {};
+}

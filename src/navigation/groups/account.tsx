@@ -1,0 +1,6 @@
+export type AccountRoutes = {
+  SignIn: undefined;
+  SyncStatus: undefined;
+};
+
+export const accountScreens = <></>;

@@ -1,0 +1,6 @@
+export type AiRoutes = {
+  Scan: undefined;
+  Assistant: undefined;
+};
+
+export const aiScreens = <></>;

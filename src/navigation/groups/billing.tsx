@@ -1,0 +1,5 @@
+export type BillingRoutes = {
+  Paywall: undefined;
+};
+
+export const billingScreens = <></>;

@@ -1,0 +1,5 @@
+export type MonthRoutes = {
+  MonthEntry: { monthId: string };
+};
+
+export const monthScreens = <></>;

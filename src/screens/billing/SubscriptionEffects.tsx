@@ -1,0 +1,3 @@
+export function SubscriptionEffects() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CostingScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MonthsScreen() {
+  return null;
+}

@@ -1,0 +1,45 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { useText } from '@/i18n/LocaleProvider';
+import { useStores } from '@/stores/StoresProvider';
+import { FONT_ASSETS } from '@/theme/fonts';
+
+/** Keeps the splash screen until the fonts and the stored data are read, and offers a retry if a read fails. */
+export function StartupGate({ children }: { children: ReactNode }) {
+  const t = useText('shell');
+  const { recordStore, settingsStore } = useStores();
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const recordStatus = useStore(recordStore, (state) => state.status);
+  const errorCode = useStore(recordStore, (state) => state.errorCode);
+  const settingsStatus = useStore(settingsStore, (state) => state.status);
+  const statuses = [recordStatus, settingsStatus];
+  const isLoading = (!areFontsLoaded && !fontError) || statuses.includes('loading');
+
+  useEffect(() => {
+    if (!isLoading) SplashScreen.hide();
+  }, [isLoading]);
+
+  function retryLoad() {
+    void settingsStore.getState().load();
+    void recordStore.getState().load();
+  }
+
+  if (isLoading) return null;
+  if (!statuses.includes('failed')) return children;
+  return (
+    <Screen>
+      <EmptyState
+        icon="database-alert-outline"
+        tone="loss"
+        title={t('readFailure.title')}
+        message={t(errorCode === 'newerFormat' ? 'readFailure.newerFormat' : 'readFailure.message')}
+        action={{ label: t('readFailure.retry'), onPress: retryLoad }}
+      />
+    </Screen>
+  );
+}

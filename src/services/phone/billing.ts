@@ -1,0 +1,5 @@
+import type { BillingServices } from '../billing';
+
+export function createPhoneBillingServices(): BillingServices {
+  return {};
+}

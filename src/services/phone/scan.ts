@@ -1,0 +1,5 @@
+import type { ScanServices } from '../scan';
+
+export function createPhoneScanServices(): ScanServices {
+  return {};
+}

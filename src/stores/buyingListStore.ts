@@ -1,0 +1,5 @@
+import type { CoreStores } from './createStores';
+
+export function createBuyingListStore(_core: CoreStores) {
+  return {};
+}

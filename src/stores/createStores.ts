@@ -1,0 +1,38 @@
+import type { Services } from '@/services/services';
+
+import { createAccountStores, type AccountStores } from './accountStores';
+import { createAiStores } from './aiStores';
+import { createBuyingListStore } from './buyingListStore';
+import { createCostingCache } from './costingCache';
+import { createSettingsStore } from './settingsStore';
+import { createSubscriptionStores } from './subscriptionStores';
+
+/** What the stores of a feature are built on. */
+export type CoreStores = Omit<AccountStores, 'start' | 'stop'> & { services: Services };
+
+export function createStores(services: Services) {
+  const account = createAccountStores(services);
+  const core: CoreStores = { ...account, services };
+  const settingsStore = createSettingsStore(core.documents);
+  const subscription = createSubscriptionStores(core);
+
+  return {
+    ...core,
+    settingsStore,
+    subscription,
+    ai: createAiStores(core),
+    buyingListStore: createBuyingListStore(core),
+    getCosting: createCostingCache(),
+
+    async start(): Promise<void> {
+      await Promise.all([settingsStore.getState().load(), subscription.start(), account.start()]);
+    },
+
+    stop(): void {
+      subscription.stop();
+      account.stop();
+    },
+  };
+}
+
+export type Stores = ReturnType<typeof createStores>;

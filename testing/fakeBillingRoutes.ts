@@ -1,0 +1,1 @@
+export function addBillingRoutes(_server: unknown, _clock: unknown): void {}
