@@ -5,23 +5,23 @@ import { BRAND_MARK } from '@/theme/brandMark';
 
 import { CHROMIUM_PATH } from './chromiumPath';
 
-const { groundColor, letterColor, letterPath, arrowColor, arrowPath, strokeWidth } = BRAND_MARK;
+const { groundColor, letterColor, letterPath, coinColor, coinPath, strokeWidth } = BRAND_MARK;
 
 // Android masks an adaptive icon down to its central 61%, so those are drawn smaller.
 const ICONS = [
-  { name: 'icon', size: 1024, scale: 1, ground: groundColor, arrow: arrowColor },
-  { name: 'adaptive-icon', size: 1024, scale: 0.66, ground: 'none', arrow: arrowColor },
-  { name: 'monochrome-icon', size: 1024, scale: 0.66, ground: 'none', arrow: letterColor },
-  { name: 'notification-icon', size: 96, scale: 1.3, ground: 'none', arrow: letterColor },
-  { name: 'splash-icon', size: 1024, scale: 1, ground: 'none', arrow: arrowColor },
+  { name: 'icon', size: 1024, scale: 1, ground: groundColor, coin: coinColor },
+  { name: 'adaptive-icon', size: 1024, scale: 0.66, ground: 'none', coin: coinColor },
+  { name: 'monochrome-icon', size: 1024, scale: 0.66, ground: 'none', coin: letterColor },
+  { name: 'notification-icon', size: 96, scale: 1.3, ground: 'none', coin: letterColor },
+  { name: 'splash-icon', size: 1024, scale: 1, ground: 'none', coin: coinColor },
 ];
 
-function renderSvg({ size, scale, ground, arrow }: (typeof ICONS)[number]): string {
+function renderSvg({ size, scale, ground, coin }: (typeof ICONS)[number]): string {
   return `<svg width="${size}" height="${size}" viewBox="0 0 100 100">
     <rect width="100" height="100" fill="${ground}"/>
     <g transform="translate(50 50) scale(${scale}) translate(-50 -50)" fill="none"
        stroke-width="${strokeWidth}" stroke-linecap="round" stroke-linejoin="round">
-      <path d="${letterPath}" stroke="${letterColor}"/><path d="${arrowPath}" stroke="${arrow}"/>
+      <path d="${letterPath}" stroke="${letterColor}"/><path d="${coinPath}" stroke="${coin}"/>
     </g>
   </svg>`;
 }

@@ -12,7 +12,7 @@ export const API_URL = `http://127.0.0.1:${apiPort}`;
 export const SERVER_ENVIRONMENT = {
   HOST: '127.0.0.1',
   PORT: apiPort,
-  DATABASE_URL: process.env.E2E_DATABASE_URL ?? 'postgresql+psycopg:///maksab_e2e',
+  DATABASE_URL: process.env.E2E_DATABASE_URL ?? 'postgresql:///maksab_e2e',
   REDIS_URL: process.env.E2E_REDIS_URL ?? 'redis://127.0.0.1:6379/15',
 };
 

@@ -1,12 +1,12 @@
 /**
- * The Maksab mark on a 100 × 100 grid: the letter meem of مكسب, whose round head is a coin and whose
- * stroke rises into an arrow.
+ * The Maksab mark on a 100 × 100 grid: the meem of مكسب as a gold coin, and the teeth of its seen as rising
+ * bars.
  */
 export const BRAND_MARK = {
   groundColor: '#0F766E',
   letterColor: '#FFFFFF',
-  arrowColor: '#FBCB5B',
-  strokeWidth: 9,
-  letterPath: 'M62 75a15 15 0 1 0 0-30 15 15 0 1 0 0 30H46c-10 0-15-5-15-15V28',
-  arrowPath: 'M19 36l12-12 12 12',
+  coinColor: '#FBCB5B',
+  strokeWidth: 8,
+  letterPath: 'M69 71H28a8 8 0 0 1-8-8V29M33.5 71V41M47 71V53',
+  coinPath: 'M69 71a11.5 11.5 0 1 0 0-23 11.5 11.5 0 1 0 0 23z',
 };
