@@ -6,10 +6,8 @@ from typing import Any, NamedTuple
 from uuid import UUID
 
 import orjson
-from sqlalchemy import select, text
+from sqlalchemy import text
 from sqlalchemy.orm import Session
-
-from maksab.sync.models import Record
 
 # (type, id)
 RecordKey = tuple[str, str]
@@ -31,6 +29,10 @@ KEYED_RECORDS_SQL = """
 SELECT_VERSIONS = text(f"SELECT type, id, {UPDATED_AT_SQL}, device_id, byte_count FROM {KEYED_RECORDS_SQL}")
 
 SELECT_RECORDS = text(f"SELECT {WIRE_COLUMNS_SQL} FROM {KEYED_RECORDS_SQL}")
+
+SELECT_PAYLOAD = text(
+    "SELECT payload FROM records WHERE account_id = :account_id AND type = :type AND id = :id AND NOT is_deleted"
+)
 
 UPSERT_RECORDS = text("""
     INSERT INTO records (account_id, type, id, revision, updated_at, device_id, is_deleted, byte_count, payload)
@@ -126,7 +128,6 @@ def read_page(session: Session, account_id: UUID, since_revision: int, max_recor
 
 def read_payload(session: Session, account_id: UUID, record_type: str, record_id: str) -> dict[str, Any] | None:
     """Return a record's camelCase payload, or None if the record is absent or deleted."""
-    payload: dict[str, Any] | None = session.scalar(
-        select(Record.payload).filter_by(account_id=account_id, type=record_type, id=record_id, is_deleted=False)
-    )
+    parameters = {"account_id": account_id, "type": record_type, "id": record_id}
+    payload: dict[str, Any] | None = session.scalar(SELECT_PAYLOAD, parameters)
     return payload
