@@ -8,6 +8,9 @@ export const MAX_INTEGER_DIGITS = 12;
 Big.DP = CALCULATION_PLACES;
 Big.RM = Big.roundHalfUp;
 
+const ComparisonBig = Big();
+ComparisonBig.DP = COMPARISON_PLACES;
+
 export const ZERO = new Big(0);
 export const ONE = new Big(1);
 export const HUNDRED = new Big(100);
@@ -30,17 +33,29 @@ export function isZero(value: Big): boolean {
   return value.c[0] === 0;
 }
 
+function isOne(value: Big): boolean {
+  return value.e === 0 && value.c.length === 1 && value.c[0] === 1 && value.s === 1;
+}
+
 function limitPlaces(value: Big, places: number): Big {
   return value.c.length - value.e - 1 > places ? value.round(places) : value;
 }
 
 /** Keeps the product to the precision of a quotient, so that digits do not accumulate through nesting. */
 export function multiply(left: Big, right: Big): Big {
-  return limitPlaces(left.times(right), CALCULATION_PLACES);
+  return isOne(right) ? left : limitPlaces(left.times(right), CALCULATION_PLACES);
 }
 
 export function divide(dividend: Decimal, divisor: Decimal): Big {
   return toBig(dividend).div(divisor);
+}
+
+/**
+ * `divide` followed by `roundForComparison`, in under half the time. It is for a quotient that is only
+ * displayed, compared or rounded to an integer, and enters no further calculation.
+ */
+export function divideForComparison(dividend: Decimal, divisor: Decimal): Big {
+  return new Big(new ComparisonBig(dividend).div(divisor));
 }
 
 export function sum(values: Iterable<Big>): Big {
@@ -65,9 +80,9 @@ export function percentToFactor(percentage: Decimal): Big {
   return percentToFraction(percentage).plus(ONE);
 }
 
-/** `part` as a percentage of `whole`; null when `whole` is 0. */
+/** `part` as a percentage of `whole`, for display or comparison; null when `whole` is 0. */
 export function calculatePercentage(part: Big, whole: Big): Big | null {
-  return getSign(whole) === 0 ? null : divide(part.times(HUNDRED), whole);
+  return getSign(whole) === 0 ? null : divideForComparison(part.times(HUNDRED), whole);
 }
 
 /** Removes the residue of inexact division, so that 3 × (1 ÷ 3) is 1. */

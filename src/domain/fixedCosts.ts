@@ -2,7 +2,7 @@ import type Big from 'big.js';
 
 import { calculatePercentage, type Decimal, divide, percentToFraction, sumBy, toBig, ZERO } from './decimal';
 import { calculateRoundingDifference } from './money';
-import type { BusinessRecords, FixedCost } from './records';
+import type { BusinessRecords, FixedCost, Table } from './records';
 import { compareText } from './search';
 
 export type FixedCostPeriod = FixedCost['period'];
@@ -28,12 +28,12 @@ export function calculateMonthlyAmount(amount: Decimal, period: FixedCostPeriod)
   return divide(amount, MONTH_COUNT_BY_PERIOD[period]);
 }
 
-export function calculateMonthlyFixedCost(fixedCosts: Iterable<FixedCost>): Big {
-  return sumBy(fixedCosts, ({ amount, period }) => calculateMonthlyAmount(amount, period));
+export function calculateMonthlyFixedCost(fixedCosts: Table<'fixedCost'>): Big {
+  return sumBy(fixedCosts.values(), ({ amount, period }) => calculateMonthlyAmount(amount, period));
 }
 
 export function summarizeFixedCosts({ fixedCosts, business }: BusinessRecords): FixedCostSummary {
-  const monthlyTotal = calculateMonthlyFixedCost(fixedCosts.values());
+  const monthlyTotal = calculateMonthlyFixedCost(fixedCosts);
   const lines = Array.from(fixedCosts.values(), (fixedCost) => {
     const monthlyAmount = calculateMonthlyAmount(fixedCost.amount, fixedCost.period);
     return { fixedCost, monthlyAmount, sharePct: calculatePercentage(monthlyAmount, monthlyTotal) ?? ZERO };

@@ -1,10 +1,11 @@
 import type Big from 'big.js';
 
-import { calculatePercentage, divide, isZero, multiply, sumBy, toBig, ZERO } from '../decimal';
+import { divide, isZero, multiply, sumBy } from '../decimal';
 import { type Channel, type Currency, getCellId, type Item } from '../records';
 import { compareText } from '../search';
 import type { ChannelTerms } from './channelTerms';
 import {
+  calculateMarginPct,
   calculateNetPrice,
   calculateUnitProfit,
   createProfitFormula,
@@ -21,9 +22,9 @@ export interface CellInputs {
   channel: Channel;
   terms: ChannelTerms;
   currency: Currency;
-  price: string;
+  price: Big;
   priceSource: 'channel' | 'base';
-  expectedUnits: string | null;
+  expectedUnits: Big;
   unitsSource: UnitsSource;
 }
 
@@ -59,9 +60,9 @@ export class Cell {
     this.channel = channel;
     this.cost = cost;
     this.formula = createProfitFormula(cost.materialCost, getJobTerms(cost.item), terms, currency);
-    this.price = toBig(inputs.price);
+    this.price = inputs.price;
     this.priceSource = inputs.priceSource;
-    this.expectedUnits = toBig(inputs.expectedUnits ?? ZERO);
+    this.expectedUnits = inputs.expectedUnits;
     this.unitsSource = inputs.unitsSource;
     this.unitProfit = calculateUnitProfit(this.formula, this.price);
     this.monthlyProfit = multiply(this.unitProfit, this.expectedUnits);
@@ -73,10 +74,10 @@ export class Cell {
     return calculateNetPrice(this.formula.terms, this.price);
   }
 
-  /** Null at a price of 0. It needs a long division, so it is calculated on first use. */
+  /** Null at a price of 0. It needs a division, so it is calculated on first use. */
   get marginPct(): Big | null {
     if (this.cachedMarginPct === undefined) {
-      this.cachedMarginPct = calculatePercentage(this.unitProfit, this.netPrice);
+      this.cachedMarginPct = calculateMarginPct(this.formula.terms, this.unitProfit, this.price);
     }
     return this.cachedMarginPct;
   }

@@ -1,3 +1,5 @@
+import Big from 'big.js';
+
 import { type BasisMonth, findBasisMonth, indexSnapshotUnits } from '../months/basisMonth';
 import { type BusinessRecords, type Channel, getCellId } from '../records';
 import { Cell, type CellInputs } from './cell';
@@ -13,6 +15,8 @@ export class CellFactory {
   readonly hasSameSharedInputs: boolean;
   private readonly records: BusinessRecords;
   private readonly termsByChannel: ReadonlyMap<Channel, ChannelTerms>;
+  /** Prices and unit counts repeat, so each text is parsed once, and equal values are the same object. */
+  private readonly decimalsByText: Map<string, Big>;
   private readonly findBasisUnits: (itemId: string, channelId: string) => string | null;
 
   constructor(records: BusinessRecords, previous?: CellFactory) {
@@ -25,6 +29,7 @@ export class CellFactory {
     const hasSameChannels = previous?.records.channels === records.channels;
 
     this.records = records;
+    this.decimalsByText = previous?.decimalsByText ?? new Map();
     this.channels = previous && hasSameChannels ? previous.channels : sortChannels(records.channels.values());
     const reusableTerms = hasSameBusinessTerms ? previous?.termsByChannel : undefined;
     this.termsByChannel = new Map(
@@ -56,6 +61,15 @@ export class CellFactory {
     return isUnchanged ? reusable : new ItemSummary(cost, cells);
   }
 
+  private getDecimal(text: string): Big {
+    let value = this.decimalsByText.get(text);
+    if (!value) {
+      value = new Big(text);
+      this.decimalsByText.set(text, value);
+    }
+    return value;
+  }
+
   private findCellInputs(cost: ItemCost, channel: Channel, terms: ChannelTerms): CellInputs | null {
     const { item } = cost;
     const cellId = getCellId(item.id, channel.id);
@@ -71,9 +85,9 @@ export class CellFactory {
       channel,
       terms,
       currency: this.records.business.currency,
-      price,
+      price: this.getDecimal(price),
       priceSource: channelPrice?.price ? 'channel' : 'base',
-      expectedUnits,
+      expectedUnits: this.getDecimal(expectedUnits ?? '0'),
       unitsSource: basisUnits === null ? estimateSource : 'basisMonth',
     };
   }

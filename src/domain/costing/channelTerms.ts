@@ -1,7 +1,7 @@
 import type Big from 'big.js';
 
-import { removeVat } from '../calculators';
-import { type Decimal, multiply, ONE, percentToFraction, toBig } from '../decimal';
+import { type Decimal, divide, multiply, ONE, percentToFactor, percentToFraction, toBig } from '../decimal';
+import { memoizeByIdentity } from '../memoize';
 import type { Business, Channel } from '../records';
 import { compareText } from '../search';
 
@@ -16,13 +16,15 @@ export interface ChannelFees {
   usageFactor: Decimal;
 }
 
-/** A channel's terms, with every rate expressed as a fraction of the price. */
 export interface ChannelTerms {
-  /** What is left of the price after VAT. */
+  /** Price ÷ net price: 1.1 when prices include 10% VAT. */
+  vatFactor: Big;
+  /** Net price ÷ price. */
   netRate: Big;
-  commissionRate: Big;
-  /** What is left of the price after VAT and commission. */
-  retainedRate: Big;
+  /** The commission as a fraction of the net price, where it has few digits and is cheap to divide by. */
+  commissionShare: Big;
+  /** The price after VAT and commission. It is cached, because many items share a price. */
+  getPayout(price: Big): Big;
   fixedFee: Big;
   packagingCost: Big;
   /** `fixedFee` + `packagingCost` */
@@ -40,20 +42,27 @@ export const CHANNEL_KINDS: readonly Channel['kind'][] = [
   'category',
 ];
 
-export function calculateNetRate({ vatRate, vatIncludedInPrice }: VatTerms): Big {
-  return vatIncludedInPrice ? removeVat(ONE, vatRate) : ONE;
+function calculateVatFactor({ vatRate, vatIncludedInPrice }: VatTerms): Big {
+  return vatIncludedInPrice ? percentToFactor(vatRate) : ONE;
+}
+
+export function calculateNetRate(vatTerms: VatTerms): Big {
+  return divide(ONE, calculateVatFactor(vatTerms));
 }
 
 export function calculateChannelTerms(channel: ChannelFees, vatTerms: VatTerms): ChannelTerms {
   const netRate = calculateNetRate(vatTerms);
-  const commissionBase = channel.commissionBase === 'netPrice' ? netRate : ONE;
-  const commissionRate = multiply(percentToFraction(channel.commissionPct), commissionBase);
+  const vatFactor = calculateVatFactor(vatTerms);
+  const commissionBase = channel.commissionBase === 'price' ? vatFactor : ONE;
+  const commissionShare = percentToFraction(channel.commissionPct).times(commissionBase);
+  const payoutRate = multiply(netRate, ONE.minus(commissionShare));
   const fixedFee = toBig(channel.fixedFee);
   const packagingCost = toBig(channel.packagingCost);
   return {
+    vatFactor,
     netRate,
-    commissionRate,
-    retainedRate: netRate.minus(commissionRate),
+    commissionShare,
+    getPayout: memoizeByIdentity((price: Big) => multiply(price, payoutRate)),
     fixedFee,
     packagingCost,
     unitFees: fixedFee.plus(packagingCost),

@@ -1,8 +1,11 @@
+import type Big from 'big.js';
+
 import { listChangedValues } from '../collections';
 import { isZero } from '../decimal';
 import { calculateMonthlyFixedCost } from '../fixedCosts';
+import { memoizeByIdentity } from '../memoize';
 import type { BasisMonth } from '../months/basisMonth';
-import type { BusinessRecords, Channel } from '../records';
+import type { BusinessRecords, Channel, Table } from '../records';
 import type { Cell } from './cell';
 import { CellFactory } from './cellFactory';
 import { ItemCostCache } from './itemCostCache';
@@ -28,6 +31,7 @@ export class Costing {
   readonly basisMonth: BasisMonth | null;
   readonly itemCosts: ItemCostCache;
   private readonly cellFactory: CellFactory;
+  private readonly getMonthlyFixedCost: (fixedCosts: Table<'fixedCost'>) => Big;
 
   // Invariant: `totals` is the sum of `summaries`, and only those of `staleItemIds` can be outdated or absent.
   private readonly summaries: Map<string, ItemSummary>;
@@ -43,6 +47,7 @@ export class Costing {
     this.records = records;
     this.itemCosts = new ItemCostCache(records, previous?.itemCosts);
     this.cellFactory = new CellFactory(records, previous?.cellFactory);
+    this.getMonthlyFixedCost = previous?.getMonthlyFixedCost ?? memoizeByIdentity(calculateMonthlyFixedCost);
     this.channels = this.cellFactory.channels;
     this.basisMonth = this.cellFactory.basisMonth;
     this.summaries = new Map(previous?.summaries);
@@ -89,7 +94,7 @@ export class Costing {
     this.refreshSummaries();
     this.projection ??= calculateProjection(
       this.totals,
-      calculateMonthlyFixedCost(this.records.fixedCosts.values()),
+      this.getMonthlyFixedCost(this.records.fixedCosts),
       this.records.business,
       this.basisMonth?.monthId ?? null,
     );

@@ -2,6 +2,7 @@ import type Big from 'big.js';
 
 import { listChangedValues } from '../collections';
 import { calculateUnitPrice } from '../materials';
+import { memoizeByIdentity } from '../memoize';
 import type { BusinessRecords, Item, Material } from '../records';
 import { calculateRecipeCost, type ItemCost, type RowResolver } from './recipeCost';
 import { RecipeGraph, type Reference } from './recipeGraph';
@@ -11,15 +12,15 @@ export class ItemCostCache implements RowResolver {
   readonly graph: RecipeGraph;
   /** The items whose cost may differ from that in the previous cache, deleted ones included. */
   readonly invalidatedItemIds: ReadonlySet<string>;
+  /** Cached by the immutable entity, so successive caches share it. */
+  readonly getUnitPrice: (material: Material) => Big | null;
   private readonly records: BusinessRecords;
   private readonly costs: Map<string, ItemCost>;
-  /** Keyed by the immutable entity, so successive caches can share it. */
-  private readonly unitPrices: WeakMap<Material, Big | null>;
 
   constructor(records: BusinessRecords, previous?: ItemCostCache) {
     this.records = records;
     this.graph = new RecipeGraph(records, previous?.graph);
-    this.unitPrices = previous?.unitPrices ?? new WeakMap();
+    this.getUnitPrice = previous?.getUnitPrice ?? memoizeByIdentity(calculateUnitPrice);
     this.costs = new Map(previous?.costs);
     this.invalidatedItemIds = previous ? this.findInvalidatedItemIds(previous.records) : new Set();
     for (const itemId of this.invalidatedItemIds) this.costs.delete(itemId);
@@ -27,15 +28,6 @@ export class ItemCostCache implements RowResolver {
 
   findMaterial(materialId: string): Material | null {
     return this.records.materials.get(materialId) ?? null;
-  }
-
-  getUnitPrice(material: Material): Big | null {
-    let unitPrice = this.unitPrices.get(material);
-    if (unitPrice === undefined) {
-      unitPrice = calculateUnitPrice(material);
-      this.unitPrices.set(material, unitPrice);
-    }
-    return unitPrice;
   }
 
   findSubItem(reference: Reference): Item | null {

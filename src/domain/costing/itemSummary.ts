@@ -1,6 +1,6 @@
 import type Big from 'big.js';
 
-import { isZero, sumBy } from '../decimal';
+import { divideForComparison, isZero, sumBy } from '../decimal';
 import type { Item } from '../records';
 import { calculateAverageProfit, type Cell } from './cell';
 import type { ItemCost } from './recipeCost';
@@ -16,7 +16,7 @@ export class ItemSummary {
   readonly monthlySales: Big;
   readonly monthlyProfit: Big;
   readonly isLossMaking: boolean;
-  private cachedAverageProfit: Big | null | undefined = undefined;
+  private cachedAverageProfit: Big | null = null;
 
   constructor(cost: ItemCost, cells: readonly Cell[]) {
     this.item = cost.item;
@@ -30,7 +30,9 @@ export class ItemSummary {
 
   /** Null without cells. */
   get averageProfit(): Big | null {
-    this.cachedAverageProfit ??= calculateAverageProfit(this.cells);
+    this.cachedAverageProfit ??= isZero(this.expectedUnits)
+      ? calculateAverageProfit(this.cells)
+      : divideForComparison(this.monthlyProfit, this.expectedUnits);
     return this.cachedAverageProfit;
   }
 

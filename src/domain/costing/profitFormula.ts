@@ -3,10 +3,12 @@ import type Big from 'big.js';
 import {
   calculatePercentage,
   type Decimal,
-  divide,
+  divideForComparison,
   getMaximum,
   getSign,
+  HUNDRED,
   multiply,
+  ONE,
   percentToFraction,
   toBig,
   ZERO,
@@ -20,7 +22,7 @@ export interface JobTerms {
   jobCommissionPct: Decimal;
 }
 
-/** An item's profit in a channel is linear in the price: price × `retainedRate` − `unitCosts`. */
+/** Everything but the price that decides an item's profit in a channel. */
 export interface ProfitFormula {
   terms: ChannelTerms;
   /** Null unless the item is a service. */
@@ -28,8 +30,6 @@ export interface ProfitFormula {
   currency: Currency;
   /** With the channel's usage factor. */
   materialCost: Big;
-  /** What is left of the price after VAT and both percentage commissions. */
-  retainedRate: Big;
   /** The costs that do not depend on the price. */
   unitCosts: Big;
 }
@@ -59,26 +59,40 @@ export function createProfitFormula(
   currency: Currency,
 ): ProfitFormula {
   const materialCost = multiply(unitMaterialCost, terms.usageFactor);
-  let { retainedRate } = terms;
-  let unitCosts = materialCost.plus(terms.unitFees);
-  if (jobTerms) {
-    retainedRate = retainedRate.minus(multiply(percentToFraction(jobTerms.jobCommissionPct), terms.netRate));
-    unitCosts = unitCosts.plus(jobTerms.commissionPerJob);
-  }
-  return { terms, jobTerms, currency, materialCost, retainedRate, unitCosts };
+  const unitFees = jobTerms ? terms.unitFees.plus(jobTerms.commissionPerJob) : terms.unitFees;
+  return { terms, jobTerms, currency, materialCost, unitCosts: materialCost.plus(unitFees) };
 }
 
-export function calculateUnitProfit(formula: ProfitFormula, price: Big): Big {
-  return multiply(price, formula.retainedRate).minus(formula.unitCosts);
+function getJobShare(jobTerms: JobTerms | null): Big {
+  return jobTerms ? percentToFraction(jobTerms.jobCommissionPct) : ZERO;
+}
+
+/** The channel's and the job's percentage commissions together, as a fraction of the net price. */
+export function getTotalCommissionShare({ terms, jobTerms }: ProfitFormula): Big {
+  return terms.commissionShare.plus(getJobShare(jobTerms));
+}
+
+export function calculateUnitProfit({ terms, jobTerms, unitCosts }: ProfitFormula, price: Big): Big {
+  const profit = terms.getPayout(price).minus(unitCosts);
+  return jobTerms ? profit.minus(multiply(calculateNetPrice(terms, price), getJobShare(jobTerms))) : profit;
+}
+
+/** Profit ÷ net price, written so that the divisor is the short price. Null at a price of 0. */
+export function calculateMarginPct(terms: ChannelTerms, unitProfit: Big, price: Big): Big | null {
+  return calculatePercentage(multiply(unitProfit, terms.vatFactor), price);
 }
 
 export function calculateNetPrice(terms: ChannelTerms, price: Big): Big {
   return multiply(price, terms.netRate);
 }
 
+export function calculateCommission(terms: ChannelTerms, price: Big): Big {
+  return multiply(calculateNetPrice(terms, price), terms.commissionShare);
+}
+
 export function calculateJobCommission(jobTerms: JobTerms | null, netPrice: Big): Big {
   if (!jobTerms) return ZERO;
-  return multiply(percentToFraction(jobTerms.jobCommissionPct), netPrice).plus(jobTerms.commissionPerJob);
+  return multiply(netPrice, getJobShare(jobTerms)).plus(jobTerms.commissionPerJob);
 }
 
 export function isLossAmount(unitProfit: Big, currency: Currency): boolean {
@@ -91,7 +105,7 @@ export function calculatePriceBreakdown(formula: ProfitFormula, priceValue: Deci
   const netPrice = calculateNetPrice(terms, price);
   const parts = {
     vat: price.minus(netPrice),
-    commission: multiply(price, terms.commissionRate),
+    commission: calculateCommission(terms, price),
     materialCost,
     jobCommission: calculateJobCommission(formula.jobTerms, netPrice),
     packagingCost: terms.packagingCost,
@@ -103,30 +117,35 @@ export function calculatePriceBreakdown(formula: ProfitFormula, priceValue: Deci
     price,
     netPrice,
     roundingDifference: calculateRoundingDifference(price, Object.values(parts), currency),
-    marginPct: calculatePercentage(parts.unitProfit, netPrice),
+    marginPct: calculateMarginPct(terms, parts.unitProfit, price),
     isLoss: isLossAmount(parts.unitProfit, currency),
   };
 }
 
-/** The lowest price step above 0 at which price × `rate` reaches `amount`. */
-function findLowestPrice(amount: Big, rate: Big, currency: Currency): Big | null {
+/** The lowest price step above 0 at which the fraction `netShare` of the net price reaches `amount`. */
+function findLowestPrice({ terms, currency }: ProfitFormula, amount: Big, netShare: Big): Big | null {
   const priceStep = getPriceStep(currency);
-  if (getSign(rate) > 0) return getMaximum(roundUpToPriceStep(divide(amount, rate), currency), priceStep);
-  return getSign(rate) === 0 && getSign(amount) === 0 ? priceStep : null;
+  if (getSign(netShare) <= 0) return getSign(netShare) === 0 && getSign(amount) === 0 ? priceStep : null;
+  const exactPrice = divideForComparison(multiply(amount, terms.vatFactor), netShare);
+  return getMaximum(roundUpToPriceStep(exactPrice, currency), priceStep);
 }
 
 /** The lowest price step that earns `unitProfit`; null when the commissions take the whole price. */
 export function findPriceForProfit(formula: ProfitFormula, unitProfit: Big): Big | null {
-  return findLowestPrice(formula.unitCosts.plus(unitProfit), formula.retainedRate, formula.currency);
+  return findLowestPrice(
+    formula,
+    formula.unitCosts.plus(unitProfit),
+    ONE.minus(getTotalCommissionShare(formula)),
+  );
 }
 
 /** The lowest price step that reaches the margin; null when the commissions alone rule it out. */
 export function findPriceForMargin(formula: ProfitFormula, marginPct: Decimal): Big | null {
-  const rate = formula.retainedRate.minus(multiply(percentToFraction(marginPct), formula.terms.netRate));
-  return findLowestPrice(formula.unitCosts, rate, formula.currency);
+  const netShare = percentToFraction(calculateMaximumMarginPct(formula).minus(marginPct));
+  return findLowestPrice(formula, formula.unitCosts, netShare);
 }
 
 /** The margin that the commissions leave at an unlimited price. */
 export function calculateMaximumMarginPct(formula: ProfitFormula): Big {
-  return calculatePercentage(formula.retainedRate, formula.terms.netRate) ?? ZERO;
+  return ONE.minus(getTotalCommissionShare(formula)).times(HUNDRED);
 }

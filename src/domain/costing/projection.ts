@@ -30,7 +30,7 @@ export interface Projection {
   roundingDifference: Big;
   /** `netSales` − `itemCosts` */
   profitBeforeFixedCosts: Big;
-  /** Fixed costs as a fraction of `netSales`; null when those are 0. */
+  /** Fixed costs as a fraction of `netSales`; null when those are 0. Calculated on first use. */
   fixedCostRate: Big | null;
   expectedUnits: Big;
   hasExpectedSales: boolean;
@@ -80,6 +80,7 @@ export function calculateProjection(
   const itemCosts = netSales.minus(monthlyProfit);
   const projectedNetProfit = monthlyProfit.minus(monthlyFixedCost);
   const parts = [netSales, itemCosts.neg(), monthlyFixedCost.neg()];
+  let fixedCostRate: Big | null = null;
   return {
     ...counts,
     netSales,
@@ -88,7 +89,9 @@ export function calculateProjection(
     projectedNetProfit,
     roundingDifference: calculateRoundingDifference(projectedNetProfit, parts, business.currency),
     profitBeforeFixedCosts: monthlyProfit,
-    fixedCostRate: getSign(netSales) === 0 ? null : divide(monthlyFixedCost, netSales),
+    get fixedCostRate() {
+      return (fixedCostRate ??= getSign(netSales) === 0 ? null : divide(monthlyFixedCost, netSales));
+    },
     hasExpectedSales: !isZero(totals.expectedUnits),
     basisMonthId,
   };

@@ -1,6 +1,6 @@
 import type Big from 'big.js';
 
-import { type Decimal, divide, multiply, percentToFactor, toBig, ZERO } from '../decimal';
+import { type Decimal, divide, isZero, multiply, percentToFactor, toBig, ZERO } from '../decimal';
 import type { BaseUnit, Item, Material } from '../records';
 import { convertToPackBaseUnit } from '../units';
 import type { Reference } from './recipeGraph';
@@ -122,7 +122,7 @@ export function addWaste(recipe: Recipe, value: Big): Big {
 }
 
 export function divideByYield(recipe: Recipe, value: Big): Big {
-  return recipe.batchYield === '1' ? value : divide(value, recipe.batchYield);
+  return recipe.batchYield === '1' || isZero(value) ? value : divide(value, recipe.batchYield);
 }
 
 /** What a row's quantity or cost is multiplied by to make `units` of the recipe, waste included. */

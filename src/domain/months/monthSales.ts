@@ -2,8 +2,8 @@ import type Big from 'big.js';
 
 import { groupBy } from '../collections';
 import { calculateChannelTerms, type VatTerms } from '../costing/channelTerms';
-import { calculateJobCommission, calculateNetPrice } from '../costing/profitFormula';
-import { multiply, sumBy, toBig, toNullableBig, ZERO } from '../decimal';
+import { calculateCommission, calculateJobCommission, calculateNetPrice } from '../costing/profitFormula';
+import { sumBy, toBig, toNullableBig, ZERO } from '../decimal';
 import { type BusinessRecords, getChannelIncomeId } from '../records';
 import { compareText } from '../search';
 import { getClosedSnapshot, type MonthSnapshot } from './basisMonth';
@@ -76,7 +76,7 @@ export function calculateSalesTotals({ channels, items }: MonthSales, vatTerms: 
     return {
       incomeTotal: income,
       vat: income.minus(calculateNetPrice(terms, income)),
-      commission: multiply(income, terms.commissionRate),
+      commission: calculateCommission(terms, income),
       fixedFees: unitCount.times(terms.fixedFee),
       packagingCost: unitCount.times(terms.packagingCost),
       jobCommission: sumBy(services, ({ job, units, prices }) => {

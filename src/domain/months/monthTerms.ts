@@ -88,6 +88,6 @@ export function getMonthTerms(records: BusinessRecords, monthId: string): MonthT
   const { vatRate, vatIncludedInPrice } = kept?.terms ?? records.business;
   const monthlyFixedCost = kept
     ? toBig(kept.terms.monthlyFixedCost)
-    : calculateMonthlyFixedCost(records.fixedCosts.values());
+    : calculateMonthlyFixedCost(records.fixedCosts);
   return { vatRate, vatIncludedInPrice, monthlyFixedCost, channels, getItemTerms };
 }

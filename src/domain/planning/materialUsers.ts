@@ -2,8 +2,8 @@ import type Big from 'big.js';
 
 import type { Costing } from '../costing/costing';
 import type { ItemSummary } from '../costing/itemSummary';
-import { addWaste, divideByYield, type ItemCost } from '../costing/recipeCost';
-import { multiply, sumBy, ZERO } from '../decimal';
+import { createPerUnitTotalGetter } from '../costing/materialTotals';
+import type { ItemCost } from '../costing/recipeCost';
 
 export interface MaterialUsers {
   /** The items that contain the material at any depth. */
@@ -17,22 +17,9 @@ export function findMaterialUsers(costing: Costing, materialId: string): Materia
   const itemIds = graph.collectContainingItemIds(
     graph.listDirectUserIds({ refType: 'material', refId: materialId }),
   );
-  const cache = new Map<ItemCost, Big>();
-
-  function getQuantityPerUnit(cost: ItemCost): Big {
-    if (!itemIds.has(cost.item.id)) return ZERO;
-    let quantity = cache.get(cost);
-    if (!quantity) {
-      const batchQuantity = sumBy(cost.rows, ({ baseQuantity, subCost, material }) => {
-        if (baseQuantity && subCost) return multiply(baseQuantity, getQuantityPerUnit(subCost));
-        return baseQuantity && material?.id === materialId ? baseQuantity : ZERO;
-      });
-      quantity = divideByYield(cost.item, addWaste(cost.item, batchQuantity));
-      cache.set(cost, quantity);
-    }
-    return quantity;
-  }
-
+  const getQuantityPerUnit = createPerUnitTotalGetter((row) =>
+    row.material?.id === materialId ? row.baseQuantity : null,
+  );
   return {
     summaries: [...itemIds].flatMap((itemId) => costing.getItemSummary(itemId) ?? []),
     getQuantityPerUnit,

@@ -2,14 +2,14 @@ import Big from 'big.js';
 
 import { type Cell, compareCellNames } from '../costing/cell';
 import type { Costing } from '../costing/costing';
-import { addWaste, divideByYield, type ItemCost } from '../costing/recipeCost';
+import { createPerUnitTotalGetter } from '../costing/materialTotals';
+import type { ItemCost } from '../costing/recipeCost';
 import {
   calculatePercentage,
   type Decimal,
   getSign,
   multiply,
   percentToFraction,
-  roundForComparison,
   roundUpToInteger,
   sumBy,
   toBig,
@@ -59,20 +59,10 @@ export interface SimulationStep {
 
 /** Returns a function that gives the part of an item's material cost that the selected materials make up. */
 function createSelectedCostGetter(materialIds: ReadonlySet<string> | null): (cost: ItemCost) => Big {
-  const cache = new Map<ItemCost, Big>();
-  return function getSelectedCost(cost: ItemCost): Big {
-    if (materialIds === null) return cost.materialCost;
-    let selectedCost = cache.get(cost);
-    if (!selectedCost) {
-      const rowTotal = sumBy(cost.rows, (row) => {
-        if (row.subCost && row.baseQuantity) return multiply(row.baseQuantity, getSelectedCost(row.subCost));
-        return row.material && materialIds.has(row.material.id) ? row.cost : ZERO;
-      });
-      selectedCost = divideByYield(cost.item, addWaste(cost.item, rowTotal));
-      cache.set(cost, selectedCost);
-    }
-    return selectedCost;
-  };
+  if (materialIds === null) return (cost) => cost.materialCost;
+  return createPerUnitTotalGetter((row) =>
+    row.material && materialIds.has(row.material.id) ? row.cost : null,
+  );
 }
 
 /**
@@ -86,10 +76,10 @@ export function prepareSimulation(costing: Costing, materialIds: ReadonlySet<str
 
   const exposures = costing.listCells().map((cell): CellExposure => {
     const selectedCost = multiply(getSelectedCost(cell.cost), cell.formula.terms.usageFactor);
-    const risePct = cell.isLoss
+    const thresholdPct = cell.isLoss
       ? ZERO
       : calculatePercentage(cell.unitProfit.plus(halfMinorUnit), selectedCost);
-    const thresholdPct = risePct && roundForComparison(risePct);
+
     return { cell, selectedCost, thresholdPct, lossRisePct: thresholdPct && roundUpToInteger(thresholdPct) };
   });
   const sorted = exposures

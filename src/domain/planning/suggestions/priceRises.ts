@@ -6,12 +6,15 @@ import { calculateUnitProfit, findPriceForMargin, findPriceForProfit } from '../
 import {
   calculatePercentage,
   compareDecimals,
+  divide,
   getMaximum,
   getMinimum,
   getSign,
+  HUNDRED,
   isZero,
   multiply,
   roundDownToInteger,
+  sumBy,
   ZERO,
 } from '../../decimal';
 import { roundUpToPriceStep } from '../../money';
@@ -23,10 +26,11 @@ type PriceRise = Omit<PriceSuggestion, 'kind' | 'targetMarginPct'>;
 
 /** The channel's median margin, or 0 when that is negative. Every cell has a price above 0. */
 function calculateTargetMarginPct(cells: readonly Cell[]): Big {
-  const margins = cells.map((cell) => cell.marginPct ?? ZERO).sort((left, right) => left.cmp(right));
-  const lower = margins[Math.floor((margins.length - 1) / 2)] ?? ZERO;
-  const upper = margins[Math.floor(margins.length / 2)] ?? ZERO;
-  return getMaximum(lower.plus(upper).times('0.5'), ZERO);
+  const sorted = [...cells].sort((left, right) => (left.marginPct ?? ZERO).cmp(right.marginPct ?? ZERO));
+  const middleCells = sorted.slice(Math.floor((sorted.length - 1) / 2), Math.floor(sorted.length / 2) + 1);
+  // Target prices are calculated from the median, so it needs more places than `marginPct` has.
+  const marginTotal = sumBy(middleCells, (cell) => divide(cell.unitProfit.times(HUNDRED), cell.netPrice));
+  return getMaximum(divide(marginTotal, String(middleCells.length)), ZERO);
 }
 
 function findReferenceCell(itemCells: readonly Cell[]): Cell | null {

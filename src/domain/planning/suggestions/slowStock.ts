@@ -5,7 +5,7 @@ import { type Cell, compareCellNames } from '../../costing/cell';
 import type { Costing } from '../../costing/costing';
 import {
   compareDecimals,
-  divide,
+  divideForComparison,
   getMinimum,
   getSign,
   multiply,
@@ -15,6 +15,7 @@ import {
   toBig,
   ZERO,
 } from '../../decimal';
+import { memoizeByIdentity } from '../../memoize';
 import type { BasisMonth } from '../../months/basisMonth';
 import type { Material } from '../../records';
 import { compareText } from '../../search';
@@ -84,7 +85,7 @@ function findBestOffer(
     const quantityPerUnit = multiply(getQuantityPerUnit(cell.cost), cell.formula.terms.usageFactor);
     if (getSign(quantityPerUnit) === 0) continue;
     const extraUnits = getMinimum(
-      roundDownToInteger(divide(surplus.quantity, quantityPerUnit)),
+      roundDownToInteger(divideForComparison(surplus.quantity, quantityPerUnit)),
       maxExtraUnits,
     );
     const addedProfit = multiply(offerUnitProfit, extraUnits);
@@ -102,11 +103,7 @@ export function listSlowStockOffers(costing: Costing, cells: readonly Cell[]): S
   const { basisMonth } = costing;
   if (!basisMonth) return [];
   const eligibleCells = new Set(cells);
-  const offersByCell = new Map<Cell, RankedOffer | null>();
-  function findOffer(cell: Cell): RankedOffer | null {
-    if (eligibleCells.has(cell) && !offersByCell.has(cell)) offersByCell.set(cell, rankOffer(cell));
-    return offersByCell.get(cell) ?? null;
-  }
+  const findOffer = memoizeByIdentity((cell: Cell) => (eligibleCells.has(cell) ? rankOffer(cell) : null));
 
   const suggestions = listSurpluses(costing, basisMonth).flatMap((surplus): SlowStockSuggestion[] => {
     const best = findBestOffer(costing, surplus, findOffer);

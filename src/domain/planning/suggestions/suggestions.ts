@@ -3,8 +3,8 @@ import type Big from 'big.js';
 import { type Cell, compareCellNames } from '../../costing/cell';
 import type { Costing } from '../../costing/costing';
 import { createCellPriceChange } from '../../costing/priceChanges';
-import { findPriceForProfit } from '../../costing/profitFormula';
-import { calculatePercentage, getSign, isZero, toBig, toStoredDecimal, ZERO } from '../../decimal';
+import { findPriceForProfit, getTotalCommissionShare } from '../../costing/profitFormula';
+import { getSign, HUNDRED, isZero, toBig, toStoredDecimal, ZERO } from '../../decimal';
 import { roundMoney } from '../../money';
 import type { BusinessRecords, RecordChange } from '../../records';
 import { compareText } from '../../search';
@@ -114,13 +114,7 @@ export function listUnfixableLosses(costing: Costing): UnfixableLoss[] {
   return listEligibleCells(costing)
     .filter((cell) => cell.isLoss && findPriceForProfit(cell.formula, ZERO) === null)
     .sort(compareCellNames)
-    .map((cell) => {
-      const { terms, retainedRate } = cell.formula;
-      return {
-        cell,
-        commissionPct: calculatePercentage(terms.netRate.minus(retainedRate), terms.netRate) ?? ZERO,
-      };
-    });
+    .map((cell) => ({ cell, commissionPct: getTotalCommissionShare(cell.formula).times(HUNDRED) }));
 }
 
 /** Hides the suggestion until its proposal changes. */

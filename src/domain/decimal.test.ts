@@ -1,0 +1,39 @@
+import Big from 'big.js';
+
+import {
+  compareDecimals,
+  divide,
+  ONE,
+  roundDownToInteger,
+  roundUpToInteger,
+  toStoredDecimal,
+} from './decimal';
+
+describe('decimal precision', () => {
+  const oneThird = divide('1', '3');
+
+  it('divides to 24 places', () => {
+    expect(oneThird.toFixed()).toBe('0.333333333333333333333333');
+  });
+
+  it('compares three thirds as equal to 1', () => {
+    expect(compareDecimals(oneThird.times(3), ONE)).toBe(0);
+  });
+
+  it('takes the floor of three thirds as 1', () => {
+    expect(roundDownToInteger(oneThird.times(3)).toFixed()).toBe('1');
+  });
+
+  it('takes the ceiling of 3 × (2 ÷ 3) as 2', () => {
+    expect(roundUpToInteger(divide('2', '3').times(3)).toFixed()).toBe('2');
+  });
+
+  it.each([
+    ['2.755', '2.755'],
+    ['0.6666666', '0.666667'],
+    ['1e-6', '0.000001'],
+    ['-0.0000001', '0'],
+  ])('stores %s as %s', (value, expected) => {
+    expect(toStoredDecimal(new Big(value))).toBe(expected);
+  });
+});
