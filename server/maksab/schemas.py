@@ -1,9 +1,9 @@
 """Base classes and field types of the API's schemas."""
 
 from datetime import UTC, datetime
-from typing import Annotated, Literal
+from typing import Annotated, Literal, get_origin
 
-from pydantic import AfterValidator, BaseModel, ConfigDict, Field, StringConstraints
+from pydantic import AfterValidator, BaseModel, ConfigDict, FailFast, Field, StringConstraints
 from pydantic.alias_generators import to_camel
 
 Language = Literal["ar", "en"]
@@ -19,6 +19,15 @@ class StrictModel(BaseModel):
     """Data that is stored exactly as it was received, so validation coerces, drops and renames nothing."""
 
     model_config = ConfigDict(alias_generator=to_camel, serialize_by_alias=True, strict=True, extra="forbid")
+
+    @classmethod
+    def __pydantic_init_subclass__(cls, **options: object) -> None:
+        """Stop each list at its first invalid element. The errors of a 4 MB list would take gigabytes to collect."""
+        list_fields = [field for field in cls.model_fields.values() if get_origin(field.annotation) is list]
+        for field in list_fields:
+            field.metadata.append(FailFast())
+        if list_fields:
+            cls.model_rebuild(force=True)
 
 
 def validate_timestamp(value: str) -> str:

@@ -193,3 +193,9 @@ def test_record_that_postgresql_cannot_store_is_rejected_alone(device, record):
     results = device.push(record, build_material())
 
     assert [result["status"] for result in results] == ["rejected", "accepted"]
+
+
+def test_list_is_validated_only_up_to_its_first_invalid_element():
+    rejection = validate(build_example("suggestionDismissal", targetIds=["a", 1, 2]))
+
+    assert [field.path for field in rejection.fields] == ["payload.targetIds.1"]
