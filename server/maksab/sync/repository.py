@@ -1,7 +1,6 @@
 """The SQL of sync. A page travels to and from PostgreSQL as one JSON value, so no statement runs per record."""
 
 from collections.abc import Collection, Sequence
-from dataclasses import dataclass
 from typing import Any, NamedTuple
 from uuid import UUID
 
@@ -62,8 +61,7 @@ SELECT_PAGE = text(f"""
 """)
 
 
-@dataclass(frozen=True, slots=True)
-class ValidRecord:
+class ValidRecord(NamedTuple):
     key: RecordKey
     version: RecordVersion
     value: dict[str, Any]
