@@ -5,13 +5,13 @@ const CONTROL_ROLES = /^(button|tab|radio|checkbox|link)$/;
 /** Presses the last control with this label or text, which is the one in the topmost sheet or dialog. */
 export async function press(name: string | RegExp): Promise<void> {
   const controls = await screen.findAllByRole(CONTROL_ROLES, { name });
-  await act(async () => fireEvent.press(controls[controls.length - 1]));
+  await act(async () => void fireEvent.press(controls[controls.length - 1]));
 }
 
 /** Replaces the text of the input with this label, then leaves it. */
 export async function fill(label: string | RegExp, text: string): Promise<void> {
   const matches = await screen.findAllByLabelText(label);
   const input = matches.findLast((element) => String(element.type) === 'TextInput');
-  await act(async () => fireEvent.changeText(input, text));
-  await act(async () => fireEvent(input, 'blur'));
+  await act(async () => void fireEvent.changeText(input, text));
+  await act(async () => void fireEvent(input, 'blur'));
 }

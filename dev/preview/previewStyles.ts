@@ -5,7 +5,7 @@ const BASE_STYLES = `
   html[dir='rtl'] .text-left { text-align: right !important; }
   html[dir='rtl'] .text-right { text-align: left !important; }
   input, textarea { outline: none; }
-  [role='switch'] { direction: ltr; }
+  div:has(> [role='switch']) > div:nth-child(2) { background-color: white !important; }
   * { scrollbar-width: none; }
 `;
 
