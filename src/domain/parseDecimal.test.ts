@@ -26,6 +26,8 @@ describe('parseDecimal', () => {
     ['1,250,000', '1250000'],
     ['BD 2.500', '2.5'],
     ['BD.2.500', '2.5'],
+    ['BD .500', '0.5'],
+    ['Dhs. 25', '25'],
     ['2.500 د.ب', '2.5'],
     ['٢٫٥٠٠ د.ب.\u200f', '2.5'],
     ['SAR 2.5', '2.5'],
@@ -56,6 +58,7 @@ describe('parseDecimal', () => {
   });
 
   it.each([
+    ['Dhs.25', 'ambiguousSeparator'],
     ['1.2.3', 'misplacedSeparator'],
     ['1.250.500', 'misplacedSeparator'],
     ['1,25,0', 'misplacedSeparator'],

@@ -32,8 +32,9 @@ const CURRENCY_LABEL = [
   'دينار|ريال|درهم|د\\.? ?[بكإا]|ر\\.? ?[سقع]',
   '[\\u20c1\\u20c3\\u20c4\\ufdfc]',
 ].join('|');
-const LEADING_LABEL = new RegExp(`^(?:(?:${CURRENCY_LABEL})(?:\\.(?= ))?|[%٪]) ?`, 'i');
-const DOTTED_LEADING_LABEL = new RegExp(`^(?:${CURRENCY_LABEL})\\.(?=\\d+[.٫]\\d)`, 'i');
+const LEADING_LABEL = new RegExp(`^(?:(?:${CURRENCY_LABEL})\\.?|[%٪]) ?`, 'i');
+// In `Dhs.25` the dot can end the abbreviation or start the fraction.
+const LABEL_DOT_DIGITS = new RegExp(`^(?:${CURRENCY_LABEL})\\.(\\d+)$`, 'i');
 const TRAILING_LABEL = new RegExp(` ?(?:(?:${CURRENCY_LABEL})\\.?|[%٪])$`, 'i');
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([,. ٬])\d{3}(?:\1\d{3})*$/;
 const TOO_LARGE: ParseError = { code: 'tooLarge', maxIntegerDigits: MAX_INTEGER_DIGITS };
@@ -42,11 +43,8 @@ function fail(error: ParseError): { ok: false; error: ParseError } {
   return { ok: false, error };
 }
 
-function normalizeExpression(text: string): string {
-  return toLatinDigits(removeInvisibleCharacters(text))
-    .replace(/\s+/g, ' ')
-    .trim()
-    .replace(DOTTED_LEADING_LABEL, '')
+function toExpression(text: string): string {
+  return text
     .replace(LEADING_LABEL, '')
     .replace(TRAILING_LABEL, '')
     .replace(/،/g, ',')
@@ -101,8 +99,12 @@ function parseTerm(text: string): Result<Big, ParseError> {
  * Never throws.
  */
 export function parseDecimal(text: string): ParseResult {
-  if (removeInvisibleCharacters(text).trim() === '') return { ok: true, value: null };
-  const expression = normalizeExpression(text);
+  const plainText = toLatinDigits(removeInvisibleCharacters(text)).replace(/\s+/g, ' ').trim();
+  if (plainText === '') return { ok: true, value: null };
+  const digits = LABEL_DOT_DIGITS.exec(plainText)?.[1];
+  if (digits) return fail({ code: 'ambiguousSeparator', decimalText: `0.${digits}`, integerText: digits });
+
+  const expression = toExpression(plainText);
   if (/^[-−–]/.test(expression)) return fail({ code: 'negative' });
   const character = /[^\d.,٫٬ ×÷+]/u.exec(expression)?.[0];
   if (character !== undefined) return fail({ code: 'invalidCharacter', character });

@@ -23,8 +23,8 @@ export interface ChannelTerms {
   netRate: Big;
   /** The commission as a fraction of the net price, where it has few digits and is cheap to divide by. */
   commissionShare: Big;
-  /** The price after VAT and commission. It is cached, because many items share a price. */
-  getPayout(price: Big): Big;
+  /** What the channel leaves of a price after VAT, commission and `unitFees`. Cached: items share prices. */
+  getProceeds(price: Big): Big;
   fixedFee: Big;
   packagingCost: Big;
   /** `fixedFee` + `packagingCost` */
@@ -55,17 +55,18 @@ export function calculateChannelTerms(channel: ChannelFees, vatTerms: VatTerms):
   const vatFactor = calculateVatFactor(vatTerms);
   const commissionBase = channel.commissionBase === 'price' ? vatFactor : ONE;
   const commissionShare = percentToFraction(channel.commissionPct).times(commissionBase);
-  const payoutRate = multiply(netRate, ONE.minus(commissionShare));
+  const retainedRate = multiply(netRate, ONE.minus(commissionShare));
   const fixedFee = toBig(channel.fixedFee);
   const packagingCost = toBig(channel.packagingCost);
+  const unitFees = fixedFee.plus(packagingCost);
   return {
     vatFactor,
     netRate,
     commissionShare,
-    getPayout: memoizeByIdentity((price: Big) => multiply(price, payoutRate)),
+    getProceeds: memoizeByIdentity((price: Big) => multiply(price, retainedRate).minus(unitFees)),
     fixedFee,
     packagingCost,
-    unitFees: fixedFee.plus(packagingCost),
+    unitFees,
     usageFactor: toBig(channel.usageFactor),
   };
 }

@@ -11,6 +11,7 @@ export * from './priceChanges';
 export {
   calculateMaximumMarginPct,
   calculatePriceBreakdown,
+  calculateUnitCosts,
   findPriceForMargin,
   findPriceForProfit,
   type PriceBreakdown,

@@ -13,6 +13,7 @@ import {
 import { formatMoney } from '../money';
 import {
   calculatePriceBreakdown,
+  calculateUnitCosts,
   createChannelSetupChanges,
   createCosting,
   findPriceForMargin,
@@ -50,9 +51,9 @@ describe('profit per cell', () => {
   it('applies the usage factor once, to materials only', () => {
     const item = { kind: 'service', commissionPerJob: '0.5' };
 
-    expect(
-      getCell({ item, channel: { usageFactor: '1.5' }, packPrice: '4' }).formula.unitCosts.toFixed(),
-    ).toBe('2');
+    const { formula } = getCell({ item, channel: { usageFactor: '1.5' }, packPrice: '4' });
+
+    expect(calculateUnitCosts(formula).toFixed()).toBe('2');
   });
 
   it.each([

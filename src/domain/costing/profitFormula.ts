@@ -30,8 +30,6 @@ export interface ProfitFormula {
   currency: Currency;
   /** With the channel's usage factor. */
   materialCost: Big;
-  /** The costs that do not depend on the price. */
-  unitCosts: Big;
 }
 
 /** Where a price goes. The displayed parts and `roundingDifference` add up to the displayed price. */
@@ -58,9 +56,12 @@ export function createProfitFormula(
   terms: ChannelTerms,
   currency: Currency,
 ): ProfitFormula {
-  const materialCost = multiply(unitMaterialCost, terms.usageFactor);
-  const unitFees = jobTerms ? terms.unitFees.plus(jobTerms.commissionPerJob) : terms.unitFees;
-  return { terms, jobTerms, currency, materialCost, unitCosts: materialCost.plus(unitFees) };
+  return { terms, jobTerms, currency, materialCost: multiply(unitMaterialCost, terms.usageFactor) };
+}
+
+/** The costs of a unit that do not depend on its price. */
+export function calculateUnitCosts({ terms, jobTerms, materialCost }: ProfitFormula): Big {
+  return materialCost.plus(terms.unitFees.plus(jobTerms?.commissionPerJob ?? ZERO));
 }
 
 function getJobShare(jobTerms: JobTerms | null): Big {
@@ -72,9 +73,9 @@ export function getTotalCommissionShare({ terms, jobTerms }: ProfitFormula): Big
   return terms.commissionShare.plus(getJobShare(jobTerms));
 }
 
-export function calculateUnitProfit({ terms, jobTerms, unitCosts }: ProfitFormula, price: Big): Big {
-  const profit = terms.getPayout(price).minus(unitCosts);
-  return jobTerms ? profit.minus(multiply(calculateNetPrice(terms, price), getJobShare(jobTerms))) : profit;
+export function calculateUnitProfit({ terms, jobTerms, materialCost }: ProfitFormula, price: Big): Big {
+  const profit = terms.getProceeds(price).minus(materialCost);
+  return jobTerms ? profit.minus(calculateJobCommission(jobTerms, calculateNetPrice(terms, price))) : profit;
 }
 
 /** Profit ÷ net price, written so that the divisor is the short price. Null at a price of 0. */
@@ -134,7 +135,7 @@ function findLowestPrice({ terms, currency }: ProfitFormula, amount: Big, netSha
 export function findPriceForProfit(formula: ProfitFormula, unitProfit: Big): Big | null {
   return findLowestPrice(
     formula,
-    formula.unitCosts.plus(unitProfit),
+    calculateUnitCosts(formula).plus(unitProfit),
     ONE.minus(getTotalCommissionShare(formula)),
   );
 }
@@ -142,7 +143,7 @@ export function findPriceForProfit(formula: ProfitFormula, unitProfit: Big): Big
 /** The lowest price step that reaches the margin; null when the commissions alone rule it out. */
 export function findPriceForMargin(formula: ProfitFormula, marginPct: Decimal): Big | null {
   const netShare = percentToFraction(calculateMaximumMarginPct(formula).minus(marginPct));
-  return findLowestPrice(formula, formula.unitCosts, netShare);
+  return findLowestPrice(formula, calculateUnitCosts(formula), netShare);
 }
 
 /** The margin that the commissions leave at an unlimited price. */
