@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { PAGE_MARGIN } from '@/theme/tokens';
 
@@ -27,6 +27,7 @@ export function List<Row>(props: FlashListProps<Row>) {
         contentContainerStyle={CONTENT_STYLE}
         drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={NO_POSITION_TRACKING}
+        onScrollBeginDrag={Keyboard.dismiss}
         {...scrollProps}
         {...props}
       />

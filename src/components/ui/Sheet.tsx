@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,12 +8,16 @@ import { useText } from '@/i18n/LocaleProvider';
 import { IconButton } from './Button';
 import { DialogLayer, useDialogDismissal } from './Dialog';
 import { Entrance } from './Entrance';
-import { NumberPadProvider } from './numberPad/NumberPadProvider';
+import { NumberPadProvider, useNumberPad } from './numberPad/NumberPadProvider';
 import { BottomDock } from './BottomDock';
 import { RootView } from './RootView';
 import { Scrim } from './Scrim';
 import { ScrollBody } from './ScrollBody';
 import { Text } from './Text';
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+});
 
 interface SheetProps {
   title: string;
@@ -30,13 +34,25 @@ interface SheetProps {
  * A bottom sheet, shown while it is mounted. To go from one sheet to another, change this one's content or
  * nest the second inside it: iOS presents only one Modal from each parent.
  */
-export function Sheet({ title, subtitle, onClose, hasList = false, footer, children }: SheetProps) {
+export function Sheet(props: SheetProps) {
+  return (
+    <NumberPadProvider>
+      <SheetModal {...props} />
+    </NumberPadProvider>
+  );
+}
+
+function SheetModal({ title, subtitle, onClose, hasList = false, footer, children }: SheetProps) {
   const t = useText('common');
   const insets = useSafeAreaInsets();
   const dismissDialog = useDialogDismissal();
+  const { store: padStore, closePad } = useNumberPad();
 
+  // Inside a Modal, Android's back button arrives here and not at BackHandler. It closes the topmost layer.
   function handleBackRequest() {
-    if (!dismissDialog()) onClose();
+    if (dismissDialog()) return;
+    if (padStore.getState().activeInput) closePad();
+    else onClose();
   }
 
   return (
@@ -44,15 +60,7 @@ export function Sheet({ title, subtitle, onClose, hasList = false, footer, child
       <RootView>
         <DialogLayer>
           <Scrim onPress={onClose} />
-          <KeyboardAvoidingView
-            behavior="padding"
-            style={{
-              flex: 1,
-              justifyContent: 'flex-end',
-              marginTop: insets.top + 24,
-              pointerEvents: 'box-none',
-            }}
-          >
+          <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top + 24 }]}>
             <Entrance distance={48} style={hasList ? { flex: 1 } : { flexShrink: 1 }}>
               <View
                 onAccessibilityEscape={onClose}
@@ -76,14 +84,12 @@ export function Sheet({ title, subtitle, onClose, hasList = false, footer, child
                     onPress={onClose}
                   />
                 </View>
-                <NumberPadProvider>
-                  {hasList ? (
-                    <View className="flex-1">{children}</View>
-                  ) : (
-                    <ScrollBody isInSheet>{children}</ScrollBody>
-                  )}
-                  <BottomDock footer={footer} />
-                </NumberPadProvider>
+                {hasList ? (
+                  <View className="flex-1">{children}</View>
+                ) : (
+                  <ScrollBody isInSheet>{children}</ScrollBody>
+                )}
+                <BottomDock footer={footer} />
               </View>
             </Entrance>
           </KeyboardAvoidingView>
