@@ -10,8 +10,8 @@ const MAX_CLOCK_SKEW_MS = 300_000;
 export interface FakeRequest {
   /** The method and the path, such as `PUT /sync`. */
   route: string;
-  query: any;
-  body: any;
+  query: Record<string, unknown>;
+  body: Record<string, unknown>;
   token: string | undefined;
 }
 
@@ -21,6 +21,8 @@ export interface FakeResponse {
 }
 
 type Handler = (request: FakeRequest) => FakeResponse | Promise<FakeResponse>;
+
+type PullQuery = { since?: string; limit: number };
 
 interface Account {
   id: string;
@@ -63,7 +65,9 @@ export class FakeSyncServer {
   readonly routes: Record<string, Handler> = {
     'POST /auth/request-code': () => ({ status: 204 }),
     'POST /auth/verify': ({ body }) =>
-      body.code === TEST_CODE ? this.createSession(body.email) : createErrorResponse(400, 'code_incorrect'),
+      body.code === TEST_CODE
+        ? this.createSession(String(body.email))
+        : createErrorResponse(400, 'code_incorrect'),
     'POST /auth/sign-out': this.requireAccount((_account, { token }) => {
       this.accountsByToken.delete(token!);
       return { status: 204 };
@@ -73,8 +77,8 @@ export class FakeSyncServer {
       this.notify(account);
       return { status: 204 };
     }),
-    'GET /sync': this.requireAccount((account, { query }) => this.pull(account, query)),
-    'PUT /sync': this.requireAccount((account, { body }) => this.push(account, body.records)),
+    'GET /sync': this.requireAccount((account, { query }) => this.pull(account, query as PullQuery)),
+    'PUT /sync': this.requireAccount((account, { body }) => this.push(account, body.records as WireRecord[])),
   };
 
   readonly httpAdapter: AxiosAdapter = async (config) => {
@@ -154,7 +158,7 @@ export class FakeSyncServer {
     };
   }
 
-  private pull(account: Account, { since, limit }: { since?: string; limit: number }): FakeResponse {
+  private pull(account: Account, { since, limit }: PullQuery): FakeResponse {
     const [generation, revision] = since?.split('.').map(Number) ?? [this.generation, 0];
     const isReset = generation !== this.generation;
     const lastRevision = isReset ? 0 : revision!;

@@ -5,7 +5,7 @@ import fc from 'fast-check';
 
 import { deleteMaterial, HOUR_MS, putBusiness, putMaterial, putSaleLine } from '@testing/testDevice';
 
-const API_URL = `http://127.0.0.1:${process.env.E2E_API_PORT}`;
+import { API_URL } from '../support/baseConfig';
 import { type NetworkFault, SimulatedDevice } from './simulatedDevice';
 
 const SEEDS = [1, 2, 3];

@@ -11,6 +11,7 @@ import type { DocumentDefinition, Documents } from '@/storage/documents';
 import type { RecordRepository } from '@/storage/recordRepository';
 import { createSerialQueue } from '@/storage/serialQueue';
 import {
+  type BindingChoice,
   type BindingConflict,
   bindRecords,
   type Credentials,
@@ -51,16 +52,18 @@ export interface SessionState extends Omit<Session, 'status'> {
   /** 'failed' means that the stored session could not be read. */
   status: Session['status'] | 'loading' | 'failed';
   token: string | null;
+  /** True after an attempt to finish 'deleting' or 'erasing' failed, until the next attempt. */
+  isInterrupted: boolean;
   /** Reads the stored session, and finishes an interrupted deletion or erase. Never rejects. */
   resume(): Promise<void>;
   requestCode(email: string, language: Language): Promise<void>;
   /** Resolves to null once signed in, or to a conflict for `resolveConflict` or `cancelSignIn`. */
   signIn(email: string, code: string): Promise<BindingConflict | null>;
-  resolveConflict(conflict: BindingConflict, choice: 'erasePhone' | 'combine'): Promise<void>;
+  resolveConflict(conflict: BindingConflict, choice: BindingChoice): Promise<void>;
   cancelSignIn(): void;
   signOut(phoneCopy: 'keep' | 'erase'): Promise<void>;
-  /** If it rejects while `status` is 'deleting', the request is stored and `resume` finishes it. */
-  deleteAccount(): Promise<void>;
+  /** Stores the request to delete the account. `resume` carries it out, now or after a restart. */
+  requestDeletion(): Promise<void>;
   /** Erases the phone's data, also when it cannot be read. A signed-in phone downloads the cloud copy again. */
   eraseLocalData(): Promise<void>;
   /** Ends a session that cannot sync any more, and keeps all data. */
@@ -79,11 +82,22 @@ interface Dependencies {
 
 export function createSessionStore(dependencies: Dependencies): SessionStore {
   const { api, deviceStorage, documents, repository, tokenStorage } = dependencies;
-  const enqueue = createSerialQueue();
+  const queue = createSerialQueue();
   // A code works once, so a sign-in that fails or waits after verification continues with these.
   let verifiedCredentials: Credentials | null = null;
 
   return createStore<SessionState>((set, get) => {
+    function enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
+      return queue(async () => {
+        set({ isInterrupted: false });
+        try {
+          return await task();
+        } finally {
+          set({ isInterrupted: ['deleting', 'erasing'].includes(get().status) });
+        }
+      });
+    }
+
     async function storeSession(changes: Partial<Session>, token = get().token): Promise<void> {
       const session = await documents.update(SESSION_DOCUMENT, (current) => ({ ...current, ...changes }));
       set({ ...session, token });
@@ -148,10 +162,7 @@ export function createSessionStore(dependencies: Dependencies): SessionStore {
       return null;
     }
 
-    async function resolveConflict(
-      conflict: BindingConflict,
-      choice: 'erasePhone' | 'combine',
-    ): Promise<void> {
+    async function resolveConflict(conflict: BindingConflict, choice: BindingChoice): Promise<void> {
       const credentials = verifiedCredentials;
       if (!credentials) throw new Error('resolveConflict() was called without a verified sign-in');
       if (choice === 'erasePhone') {
@@ -180,6 +191,7 @@ export function createSessionStore(dependencies: Dependencies): SessionStore {
       ...SIGNED_OUT,
       status: 'loading',
       token: null,
+      isInterrupted: false,
 
       resume: () =>
         enqueue(async () => {
@@ -187,7 +199,7 @@ export function createSessionStore(dependencies: Dependencies): SessionStore {
           if (get().status === 'deleting') await finishDeletion();
           if (get().status === 'erasing') await eraseAndSignOut();
         }).catch(() => {
-          // An unfinished deletion or erase shows in `status` already, and the next call tries again.
+          // An unfinished deletion or erase shows in `isInterrupted`, and the next call tries again.
           if (get().status === 'loading') set({ status: 'failed' });
         }),
 
@@ -202,11 +214,7 @@ export function createSessionStore(dependencies: Dependencies): SessionStore {
       },
       signOut: (phoneCopy) => enqueue(() => signOut(phoneCopy)),
 
-      deleteAccount: () =>
-        enqueue(async () => {
-          await storeSession({ status: 'deleting' });
-          await finishDeletion();
-        }),
+      requestDeletion: () => queue(() => storeSession({ status: 'deleting' })),
 
       eraseLocalData: () =>
         enqueue(async () => {

@@ -46,6 +46,7 @@ export interface BoundToOtherAccount {
 
 /** A sign-in that waits for the owner's choice. */
 export type BindingConflict = BothHaveData | BoundToOtherAccount;
+export type BindingChoice = 'erasePhone' | 'combine';
 export type BindingPlan = { kind: 'resume' | 'upload' | 'download' } | BindingConflict;
 
 /** Counts the records that are not deleted, without keeping them. */
