@@ -1,5 +1,8 @@
+import type { AccessRequest } from '@/domain/tiers';
+
 export type BillingRoutes = {
-  Paywall: undefined;
+  /** `request` is what the free tier refused. */
+  Paywall: { request?: AccessRequest } | undefined;
 };
 
 export const billingScreens = <></>;
