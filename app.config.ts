@@ -1,5 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
 
+import englishStrings from './assets/locales/en.json';
+
+const { NSCameraUsageDescription: cameraPermission, NSPhotoLibraryUsageDescription: photosPermission } =
+  englishStrings.ios;
 const BRAND_COLOR = '#0F766E';
 const APPLICATION_ID = 'app.maksab';
 
@@ -16,7 +20,10 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -37,8 +44,16 @@ const config: ExpoConfig = {
   plugins: [
     './plugins/withAsyncStorageSize',
     ['expo-localization', { supportsRTL: true, supportedLocales: ['ar', 'en'] }],
-    ['expo-camera', { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false }],
-    ['expo-image-picker', { microphonePermission: false }],
+    [
+      'expo-camera',
+      {
+        cameraPermission,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    ['expo-image-picker', { cameraPermission, photosPermission, microphonePermission: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     [

@@ -25,6 +25,7 @@ interface Fixtures {
 export const test = baseTest.extend<Fixtures>({
   fontScale: [1, { option: true }],
 
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   consoleProblems: async ({}, provide) => {
     const problems: string[] = [];
     await provide(problems);
