@@ -3,6 +3,7 @@ import Big from 'big.js';
 import {
   compareDecimals,
   divide,
+  divideAndRoundUp,
   ONE,
   roundDownToInteger,
   roundUpToInteger,
@@ -26,6 +27,16 @@ describe('decimal precision', () => {
 
   it('takes the ceiling of 3 × (2 ÷ 3) as 2', () => {
     expect(roundUpToInteger(divide('2', '3').times(3)).toFixed()).toBe('2');
+  });
+
+  it.each([
+    ['3300', '1100', '3'],
+    ['3300.000001', '1100', '4'],
+    ['3300.000000000001', '1100', '3'],
+    ['2800', '1100', '3'],
+    ['0', '1100', '0'],
+  ])('rounds %s ÷ %s up to %s', (dividend, divisor, expected) => {
+    expect(divideAndRoundUp(new Big(dividend), new Big(divisor)).toFixed()).toBe(expected);
   });
 
   it.each([

@@ -10,11 +10,14 @@ Big.RM = Big.roundHalfUp;
 
 const ComparisonBig = Big();
 ComparisonBig.DP = COMPARISON_PLACES;
+const IntegerBig = Big();
+IntegerBig.DP = 0;
 
 export const ZERO = new Big(0);
 export const ONE = new Big(1);
 export const HUNDRED = new Big(100);
 const ONE_PERCENT = new Big('0.01');
+const COMPARISON_TOLERANCE = new Big(`0.5e-${COMPARISON_PLACES}`);
 const MAGNITUDE_LIMIT = new Big(10).pow(MAX_INTEGER_DIGITS);
 
 /** A `Big`, or a decimal string as records store it. */
@@ -22,6 +25,20 @@ export type Decimal = Big | string;
 
 export function toBig(value: Decimal): Big {
   return typeof value === 'string' ? new Big(value) : value;
+}
+
+/** Returns a `toBig` that parses each text once, so that equal texts give the same object. */
+export function createDecimalCache(): (value: Decimal) => Big {
+  const valuesByText = new Map<string, Big>();
+  return (value) => {
+    if (typeof value !== 'string') return value;
+    let parsed = valuesByText.get(value);
+    if (!parsed) {
+      parsed = new Big(value);
+      valuesByText.set(value, parsed);
+    }
+    return parsed;
+  };
 }
 
 export function toNullableBig(value: Decimal | null | undefined): Big | null {
@@ -56,6 +73,13 @@ export function divide(dividend: Decimal, divisor: Decimal): Big {
  */
 export function divideForComparison(dividend: Decimal, divisor: Decimal): Big {
   return new Big(new ComparisonBig(dividend).div(divisor));
+}
+
+/** The ceiling of a quotient, as `roundUpToInteger` takes it, without calculating any place. `divisor` is above 0. */
+export function divideAndRoundUp(dividend: Big, divisor: Big): Big {
+  const quotient = new Big(new IntegerBig(dividend).div(divisor));
+  const remainder = dividend.minus(quotient.times(divisor));
+  return remainder.gte(divisor.times(COMPARISON_TOLERANCE)) ? quotient.plus(ONE) : quotient;
 }
 
 export function sum(values: Iterable<Big>): Big {

@@ -1,4 +1,6 @@
-import Big from 'big.js';
+import type Big from 'big.js';
+
+import { createDecimalCache } from '../decimal';
 
 import { type BasisMonth, findBasisMonth, indexSnapshotUnits } from '../months/basisMonth';
 import { type BusinessRecords, type Channel, getCellId } from '../records';
@@ -15,8 +17,8 @@ export class CellFactory {
   readonly hasSameSharedInputs: boolean;
   private readonly records: BusinessRecords;
   private readonly termsByChannel: ReadonlyMap<Channel, ChannelTerms>;
-  /** Prices and unit counts repeat, so each text is parsed once, and equal values are the same object. */
-  private readonly decimalsByText: Map<string, Big>;
+  /** Shared by successive factories, so that an unchanged price or unit count is the same object. */
+  private readonly getDecimal: (text: string) => Big;
   private readonly findBasisUnits: (itemId: string, channelId: string) => string | null;
 
   constructor(records: BusinessRecords, previous?: CellFactory) {
@@ -29,7 +31,7 @@ export class CellFactory {
     const hasSameChannels = previous?.records.channels === records.channels;
 
     this.records = records;
-    this.decimalsByText = previous?.decimalsByText ?? new Map();
+    this.getDecimal = previous?.getDecimal ?? createDecimalCache();
     this.channels = previous && hasSameChannels ? previous.channels : sortChannels(records.channels.values());
     const reusableTerms = hasSameBusinessTerms ? previous?.termsByChannel : undefined;
     this.termsByChannel = new Map(
@@ -59,15 +61,6 @@ export class CellFactory {
     const isUnchanged =
       reusable?.cells.length === cells.length && cells.every((cell, index) => cell === reusable.cells[index]);
     return isUnchanged ? reusable : new ItemSummary(cost, cells);
-  }
-
-  private getDecimal(text: string): Big {
-    let value = this.decimalsByText.get(text);
-    if (!value) {
-      value = new Big(text);
-      this.decimalsByText.set(text, value);
-    }
-    return value;
   }
 
   private findCellInputs(cost: ItemCost, channel: Channel, terms: ChannelTerms): CellInputs | null {

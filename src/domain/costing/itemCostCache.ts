@@ -1,6 +1,7 @@
 import type Big from 'big.js';
 
 import { listChangedValues } from '../collections';
+import { createDecimalCache, type Decimal } from '../decimal';
 import { calculateUnitPrice } from '../materials';
 import { memoizeByIdentity } from '../memoize';
 import type { BusinessRecords, Item, Material } from '../records';
@@ -14,6 +15,7 @@ export class ItemCostCache implements RowResolver {
   readonly invalidatedItemIds: ReadonlySet<string>;
   /** Cached by the immutable entity, so successive caches share it. */
   readonly getUnitPrice: (material: Material) => Big | null;
+  readonly getDecimal: (value: Decimal) => Big;
   private readonly records: BusinessRecords;
   private readonly costs: Map<string, ItemCost>;
 
@@ -21,6 +23,7 @@ export class ItemCostCache implements RowResolver {
     this.records = records;
     this.graph = new RecipeGraph(records, previous?.graph);
     this.getUnitPrice = previous?.getUnitPrice ?? memoizeByIdentity(calculateUnitPrice);
+    this.getDecimal = previous?.getDecimal ?? createDecimalCache();
     this.costs = new Map(previous?.costs);
     this.invalidatedItemIds = previous ? this.findInvalidatedItemIds(previous.records) : new Set();
     for (const itemId of this.invalidatedItemIds) this.costs.delete(itemId);

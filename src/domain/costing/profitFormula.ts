@@ -3,7 +3,7 @@ import type Big from 'big.js';
 import {
   calculatePercentage,
   type Decimal,
-  divideForComparison,
+  divideAndRoundUp,
   getMaximum,
   getSign,
   HUNDRED,
@@ -13,7 +13,7 @@ import {
   toBig,
   ZERO,
 } from '../decimal';
-import { calculateRoundingDifference, getMoneySign, getPriceStep, roundUpToPriceStep } from '../money';
+import { calculateRoundingDifference, getMoneySign, getPriceStep } from '../money';
 import type { Currency } from '../records';
 import type { ChannelTerms } from './channelTerms';
 
@@ -127,8 +127,8 @@ export function calculatePriceBreakdown(formula: ProfitFormula, priceValue: Deci
 function findLowestPrice({ terms, currency }: ProfitFormula, amount: Big, netShare: Big): Big | null {
   const priceStep = getPriceStep(currency);
   if (getSign(netShare) <= 0) return getSign(netShare) === 0 && getSign(amount) === 0 ? priceStep : null;
-  const exactPrice = divideForComparison(multiply(amount, terms.vatFactor), netShare);
-  return getMaximum(roundUpToPriceStep(exactPrice, currency), priceStep);
+  const stepCount = divideAndRoundUp(multiply(amount, terms.vatFactor), netShare.times(priceStep));
+  return getMaximum(stepCount, ONE).times(priceStep);
 }
 
 /** The lowest price step that earns `unitProfit`; null when the commissions take the whole price. */

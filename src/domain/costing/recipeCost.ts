@@ -1,6 +1,6 @@
 import type Big from 'big.js';
 
-import { type Decimal, divide, isZero, multiply, percentToFactor, toBig, ZERO } from '../decimal';
+import { type Decimal, divide, isZero, multiply, percentToFactor, ZERO } from '../decimal';
 import type { BaseUnit, Item, Material } from '../records';
 import { convertToPackBaseUnit } from '../units';
 import type { Reference } from './recipeGraph';
@@ -72,6 +72,7 @@ export interface ItemCost extends RecipeCost {
 }
 
 export interface RowResolver {
+  getDecimal(value: Decimal): Big;
   findMaterial(materialId: string): Material | null;
   getUnitPrice(material: Material): Big | null;
   findSubItem(reference: Reference): Item | null;
@@ -81,7 +82,8 @@ export interface RowResolver {
 
 function calculateMaterialRow(component: RecipeRow, resolver: RowResolver): RowCost {
   const material = resolver.findMaterial(component.refId);
-  const baseQuantity = material && convertToPackBaseUnit(toBig(component.quantity), component.unit, material);
+  const baseQuantity =
+    material && convertToPackBaseUnit(resolver.getDecimal(component.quantity), component.unit, material);
   const unitPrice = material && resolver.getUnitPrice(material);
   let issueCode: CostIssueCode | null = null;
   if (!material) issueCode = 'missingReference';
@@ -98,7 +100,7 @@ function calculateSubItemRow(itemId: string, component: RecipeRow, resolver: Row
   else if (resolver.isReachable(subItem.id, itemId)) issueCode = 'cycle';
   else if (subItem.yieldUnit !== component.unit) issueCode = 'unitMismatch';
   const subCost = subItem && !issueCode ? resolver.getCost(subItem) : null;
-  const baseQuantity = subCost && toBig(component.quantity);
+  const baseQuantity = subCost && resolver.getDecimal(component.quantity);
   const cost = subCost && baseQuantity ? multiply(baseQuantity, subCost.materialCost) : ZERO;
   return { component, material: null, subItem, subCost, issueCode, baseQuantity, cost };
 }

@@ -7,6 +7,7 @@ import type { Costing } from '../costing/costing';
 import {
   calculatePercentage,
   divide,
+  divideAndRoundUp,
   getMaximum,
   getSign,
   isZero,
@@ -69,7 +70,7 @@ export function calculateBreakEven(
 
   const { monthlyFixedCost } = costing.getProjection();
   const dayCount = getDaysInMonth(monthId);
-  const unitsPerMonth = roundUpToInteger(divide(monthlyFixedCost, averageProfit));
+  const unitsPerMonth = divideAndRoundUp(monthlyFixedCost, averageProfit);
   const expectedUnits = sumBy(cells, (cell) => cell.expectedUnits);
   const isWeighted = !isZero(expectedUnits);
   const unitsAboveBreakEven = expectedUnits.minus(unitsPerMonth);

@@ -3,7 +3,7 @@ import type Big from 'big.js';
 import type { Costing } from '../costing/costing';
 import { listIncompleteSoldItems, listUnestimatedItems } from '../costing/itemLists';
 import type { ItemSummary } from '../costing/itemSummary';
-import { divideForComparison, getSign, isZero, roundUpToInteger, sumBy, ZERO } from '../decimal';
+import { divideAndRoundUp, getSign, isZero, sumBy, ZERO } from '../decimal';
 import { getPackQuantity } from '../materials';
 import { calculateRoundingDifference } from '../money';
 import type { Material } from '../records';
@@ -44,7 +44,7 @@ export function calculateBuyingList(costing: Costing): BuyingList {
   );
   const lines = sortByName(required, ({ material }) => material.name).map(
     ({ material, quantity }): BuyingLine => {
-      const packCount = roundUpToInteger(divideForComparison(quantity, getPackQuantity(material)));
+      const packCount = divideAndRoundUp(quantity, getPackQuantity(material));
       return {
         material,
         packCount,
