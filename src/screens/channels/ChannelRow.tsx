@@ -1,0 +1,73 @@
+import { View } from 'react-native';
+
+import { CHANNEL_ICONS } from '@/components/business/channelIcons';
+import { MoneyText } from '@/components/business/MoneyText';
+import { Badge } from '@/components/ui/Badge';
+import { Row } from '@/components/ui/Row';
+import { SwipeRow } from '@/components/ui/SwipeRow';
+import { Text } from '@/components/ui/Text';
+import type { ChannelSummary } from '@/domain/costing';
+import { isZero, toBig } from '@/domain/decimal';
+import { useFormat } from '@/i18n/FormatProvider';
+import { useText } from '@/i18n/LocaleProvider';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+import { useDeleteChannel } from './useDeleteChannel';
+
+export function ChannelRow({ summary }: { summary: ChannelSummary }) {
+  const t = useText('channels');
+  const tCommon = useText('common');
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const deleteChannel = useDeleteChannel();
+  const { channel, lossCellCount, incompleteCellCount, expectedUnits, monthlyProfit } = summary;
+
+  const terms = [
+    (channel.kind === 'category' || !toBig(channel.usageFactor).eq(1)) &&
+      t('list.usageFactor', { factor: format.number(channel.usageFactor) }),
+    !isZero(toBig(channel.commissionPct)) &&
+      t('list.commission', { rate: format.percent(channel.commissionPct, 2) }),
+    !isZero(toBig(channel.fixedFee)) && t('list.fixedFee', { amount: format.money(channel.fixedFee) }),
+    !isZero(toBig(channel.packagingCost)) &&
+      t('list.packaging', { amount: format.money(channel.packagingCost) }),
+  ].filter(Boolean);
+
+  const subtitle = (
+    <View className="gap-1">
+      <Text variant="caption" color="secondary">
+        {terms.length > 0 ? terms.join(' · ') : t('list.noFees')}
+      </Text>
+      {lossCellCount > 0 && <Badge tone="loss" label={t('list.lossCount', { count: lossCellCount })} />}
+    </View>
+  );
+  const profit = (
+    <>
+      <MoneyText amount={monthlyProfit} isSigned color={incompleteCellCount > 0 ? 'warning' : undefined} />
+      <Text variant="caption" color="secondary" align="end">
+        {incompleteCellCount > 0 ? t('list.mayBeLower') : t('list.units', { units: format.number(expectedUnits) })}
+      </Text>
+    </>
+  );
+
+  return (
+    <SwipeRow
+      actions={[
+        {
+          label: tCommon('delete'),
+          icon: 'trash-can-outline',
+          tone: 'loss',
+          onPress: () => void deleteChannel(channel),
+        },
+      ]}
+    >
+      <Row
+        icon={CHANNEL_ICONS[channel.kind]}
+        title={channel.name}
+        subtitle={subtitle}
+        trailing={isZero(expectedUnits) ? undefined : profit}
+        hasChevron={isZero(expectedUnits)}
+        onPress={() => navigation.navigate('ChannelEditor', { channelId: channel.id })}
+      />
+    </SwipeRow>
+  );
+}

@@ -1,0 +1,89 @@
+import { useSave } from '@/components/business/useSave';
+import { AmountGridRow, type GridAmount } from '@/components/forms/AmountGridRow';
+import { convertDailyToMonthly, convertMonthlyToDaily } from '@/domain/calculators';
+import { createEstimateChanges, type Cell, type ItemSummary } from '@/domain/costing';
+import { roundToPlaces, toStoredDecimal } from '@/domain/decimal';
+import { FIELD_RULES } from '@/domain/validation';
+import { useFormat } from '@/i18n/FormatProvider';
+import { useText } from '@/i18n/LocaleProvider';
+import { useCosting } from '@/stores/useCosting';
+
+import { createItemTotalChanges, sumItemEstimates } from './estimateTotals';
+import type { SplitSettings } from './SplitSheet';
+
+/** Units a month per cell, or the item's total a month or a day. */
+export type EntryMode = 'cell' | 'month' | 'day';
+
+const DAILY_UNIT_PLACES = 2;
+// 31 days of this total still fit the 12 integer digits of a stored estimate.
+const DAILY_UNIT_RULE = { ...FIELD_RULES.unitCount, below: '10000000000' };
+
+interface EstimateRowProps {
+  summary: ItemSummary;
+  mode: EntryMode;
+  split: SplitSettings;
+}
+
+export function EstimateRow({ summary, mode, split: { shares, openDayCount } }: EstimateRowProps) {
+  const t = useText('sales');
+  const format = useFormat();
+  const save = useSave();
+  const { records, basisMonth } = useCosting();
+  const { item, cells } = summary;
+  const monthlyTotal = sumItemEstimates(records, summary);
+
+  function describeBasis(basisCells: readonly Cell[], units: Cell['expectedUnits']): string | undefined {
+    if (!basisMonth || basisCells.every((cell) => cell.unitsSource !== 'basisMonth')) return undefined;
+    return t('basis.units', { month: format.monthName(basisMonth.monthId, 'short'), units: format.number(units) });
+  }
+
+  function createCellAmount(cell: Cell): GridAmount {
+    return {
+      id: cell.id,
+      label: t('cellLabel', { item: item.name, channel: cell.channel.name }),
+      caption: cell.channel.name,
+      note: describeBasis([cell], cell.expectedUnits),
+      savedText: records.salesEstimates.get(cell.id)?.unitCount ?? '',
+      rule: FIELD_RULES.unitCount,
+      onSave: (value) => save((current) => createEstimateChanges(current, item.id, cell.channel.id, value)),
+    };
+  }
+
+  function createTotalAmount(): GridAmount {
+    const isDaily = mode === 'day';
+    const total =
+      isDaily && monthlyTotal
+        ? roundToPlaces(convertMonthlyToDaily(monthlyTotal, openDayCount), DAILY_UNIT_PLACES)
+        : monthlyTotal;
+    return {
+      id: item.id,
+      label: item.name,
+      note: describeBasis(cells, summary.expectedUnits),
+      savedText: total ? toStoredDecimal(total) : '',
+      rule: isDaily ? DAILY_UNIT_RULE : FIELD_RULES.unitCount,
+      onSave(value) {
+        const newTotal = isDaily && value !== null ? convertDailyToMonthly(value, openDayCount) : value;
+        return save((current) => createItemTotalChanges(current, summary, newTotal, shares));
+      },
+    };
+  }
+
+  function describeTotal(): string | undefined {
+    if (!monthlyTotal) return undefined;
+    if (mode !== 'month') return t('unitsPerMonth', { units: format.number(monthlyTotal) });
+    if (records.channels.size === 1) return undefined;
+    return cells
+      .map(({ id, channel }) =>
+        t('split.share', { name: channel.name, share: format.number(records.salesEstimates.get(id)?.unitCount ?? 0) }),
+      )
+      .join(' · ');
+  }
+
+  return (
+    <AmountGridRow
+      title={item.name}
+      subtitle={describeTotal()}
+      amounts={mode === 'cell' ? cells.map(createCellAmount) : [createTotalAmount()]}
+    />
+  );
+}
