@@ -60,7 +60,9 @@ export function AmountGridRow({ title, subtitle, amounts, children }: AmountGrid
   return (
     <View className="gap-2 px-3 py-3">
       <View className={isInline ? 'flex-row items-center gap-2' : 'gap-1'}>
-        <View className={`px-1 ${isInline ? 'flex-1' : 'flex-row flex-wrap items-baseline justify-between gap-x-3'}`}>
+        <View
+          className={`px-1 ${isInline ? 'flex-1' : 'flex-row flex-wrap items-baseline justify-between gap-x-3'}`}
+        >
           <Text weight="semibold" numberOfLines={2} className="shrink">
             {title}
           </Text>

@@ -10,7 +10,11 @@ export const fixedCosts = {
     message_home: 'أضف ما تدفعه سواء بعت أم لم تبع، مثل الرخصة والإعلانات.',
   },
   periods: { monthly: 'كل شهر', semiannual: 'كل ستة أشهر', yearly: 'كل سنة', biennial: 'كل سنتين' },
-  paidEvery: { semiannual: '{{amount}} كل ستة أشهر', yearly: '{{amount}} كل سنة', biennial: '{{amount}} كل سنتين' },
+  paidEvery: {
+    semiannual: '{{amount}} كل ستة أشهر',
+    yearly: '{{amount}} كل سنة',
+    biennial: '{{amount}} كل سنتين',
+  },
   vat: { title: 'شامل الضريبة', hint: 'نخصم ضريبة {{rate}} لأنك تستردها.' },
   editor: {
     newTitle: 'تكلفة ثابتة جديدة',

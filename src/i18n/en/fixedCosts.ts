@@ -52,7 +52,10 @@ export const fixedCosts = {
       hint_home: 'Your oven, mixer and tools wear out a little each month.',
       hint_service: 'Machines, tools and fit-out wear out a little each month.',
     },
-    endOfService: { name: 'End-of-service pay', hint: 'It builds up each month and falls due when staff leave.' },
+    endOfService: {
+      name: 'End-of-service pay',
+      hint: 'It builds up each month and falls due when staff leave.',
+    },
     licences: {
       name: 'Licences',
       hint: 'Commercial registration, municipality and health certificates.',

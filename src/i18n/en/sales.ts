@@ -14,7 +14,8 @@ export const sales = {
   expectedNetAtMost: 'Expected net a month, at most',
   basis: {
     title: 'Real sales from {{month}} come first',
-    message: 'Where that month has a figure, it is used and shown under the box. Your estimates cover the rest.',
+    message:
+      'Where that month has a figure, it is used and shown under the box. Your estimates cover the rest.',
     open: 'Open {{month}}',
     units: '{{month}}: {{units}}',
   },

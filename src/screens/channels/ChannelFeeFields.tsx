@@ -40,7 +40,10 @@ export function ChannelFeeFields({ form: { control, setValue } }: { form: Channe
           <Field label={t('editor.commissionBase')}>
             <SegmentedControl
               accessibilityLabel={t('editor.commissionBase')}
-              options={COMMISSION_BASES.map((value) => ({ value, label: t(`editor.commissionBases.${value}`) }))}
+              options={COMMISSION_BASES.map((value) => ({
+                value,
+                label: t(`editor.commissionBases.${value}`),
+              }))}
               value={fees.commissionBase}
               onChange={(value) => setValue('fees.commissionBase', value, MARK_DIRTY)}
             />

@@ -52,7 +52,12 @@ export function ChannelKindChoice({ form, isNew }: { form: ChannelForm; isNew: b
               className={`grow basis-[30%] items-center gap-1 rounded-control border-2 px-1 py-2 active:opacity-60 ${isSelected ? 'border-primary bg-primary-tint' : 'border-transparent bg-background'}`}
             >
               <Icon name={CHANNEL_ICONS[kind]} size={24} color={isSelected ? 'primary' : 'secondary'} />
-              <Text variant="compact" weight="semibold" color={isSelected ? 'primary' : 'text'} align="center">
+              <Text
+                variant="compact"
+                weight="semibold"
+                color={isSelected ? 'primary' : 'text'}
+                align="center"
+              >
                 {t(`kinds.${kind}`)}
               </Text>
             </Pressable>

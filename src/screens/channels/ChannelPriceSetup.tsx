@@ -23,7 +23,10 @@ export function ChannelPriceSetup({ form, items }: { form: ChannelForm; items: r
   const format = useFormat();
   const { channels } = useCosting();
   const { control, setValue } = form;
-  const [excludedItemIds, sourceChannelId] = useWatch({ control, name: ['excludedItemIds', 'sourceChannelId'] });
+  const [excludedItemIds, sourceChannelId] = useWatch({
+    control,
+    name: ['excludedItemIds', 'sourceChannelId'],
+  });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const selectionText = t('setup.selectedCount', {
     selected: items.length - excludedItemIds.length,
@@ -51,7 +54,9 @@ export function ChannelPriceSetup({ form, items }: { form: ChannelForm; items: r
               ...channels.map(({ id, name }) => ({ value: id, label: name })),
             ]}
             value={sourceChannelId ?? BASE_PRICES}
-            onChange={(value) => setValue('sourceChannelId', value === BASE_PRICES ? null : value, MARK_DIRTY)}
+            onChange={(value) =>
+              setValue('sourceChannelId', value === BASE_PRICES ? null : value, MARK_DIRTY)
+            }
           />
         </Field>
         <FormAmountField

@@ -44,7 +44,9 @@ export function ChannelRow({ summary }: { summary: ChannelSummary }) {
     <>
       <MoneyText amount={monthlyProfit} isSigned color={incompleteCellCount > 0 ? 'warning' : undefined} />
       <Text variant="caption" color="secondary" align="end">
-        {incompleteCellCount > 0 ? t('list.mayBeLower') : t('list.units', { units: format.number(expectedUnits) })}
+        {incompleteCellCount > 0
+          ? t('list.mayBeLower')
+          : t('list.units', { units: format.number(expectedUnits) })}
       </Text>
     </>
   );

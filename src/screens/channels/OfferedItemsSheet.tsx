@@ -19,7 +19,13 @@ interface OfferedItemsSheetProps {
   onClose: () => void;
 }
 
-export function OfferedItemsSheet({ items, subtitle, excludedItemIds, onChange, onClose }: OfferedItemsSheetProps) {
+export function OfferedItemsSheet({
+  items,
+  subtitle,
+  excludedItemIds,
+  onChange,
+  onClose,
+}: OfferedItemsSheetProps) {
   const t = useText('channels');
   const tCommon = useText('common');
   const [query, setQuery] = useState('');

@@ -31,7 +31,9 @@ export const feesSchema = z
       return z.NEVER;
     }
     const convertToPerUnit = (amount: string, basis: FeeBasis): string =>
-      basis === 'order' && parsed.value ? toStoredDecimal(convertPerOrderToPerUnit(amount, parsed.value)) : amount;
+      basis === 'order' && parsed.value
+        ? toStoredDecimal(convertPerOrderToPerUnit(amount, parsed.value))
+        : amount;
     return {
       ...fees,
       fixedFee: convertToPerUnit(fees.fixedFee, fixedFeeBasis),

@@ -13,7 +13,8 @@ export function useSellableItems(): Item[] {
       [...channelPrices.values()].filter(({ price }) => price !== null).map(({ itemId }) => itemId),
     );
     return sortedItems.filter(
-      (item) => !item.archived && (item.kind !== 'recipe' || item.basePrice !== null || pricedItemIds.has(item.id)),
+      (item) =>
+        !item.archived && (item.kind !== 'recipe' || item.basePrice !== null || pricedItemIds.has(item.id)),
     );
   }, [sortedItems, channelPrices]);
 }

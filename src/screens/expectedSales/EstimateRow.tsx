@@ -34,7 +34,10 @@ export function EstimateRow({ summary, mode, split: { shares, openDayCount } }: 
 
   function describeBasis(basisCells: readonly Cell[], units: Cell['expectedUnits']): string | undefined {
     if (!basisMonth || basisCells.every((cell) => cell.unitsSource !== 'basisMonth')) return undefined;
-    return t('basis.units', { month: format.monthName(basisMonth.monthId, 'short'), units: format.number(units) });
+    return t('basis.units', {
+      month: format.monthName(basisMonth.monthId, 'short'),
+      units: format.number(units),
+    });
   }
 
   function createCellAmount(cell: Cell): GridAmount {
@@ -74,7 +77,10 @@ export function EstimateRow({ summary, mode, split: { shares, openDayCount } }: 
     if (records.channels.size === 1) return undefined;
     return cells
       .map(({ id, channel }) =>
-        t('split.share', { name: channel.name, share: format.number(records.salesEstimates.get(id)?.unitCount ?? 0) }),
+        t('split.share', {
+          name: channel.name,
+          share: format.number(records.salesEstimates.get(id)?.unitCount ?? 0),
+        }),
       )
       .join(' · ');
   }

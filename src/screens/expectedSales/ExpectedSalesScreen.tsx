@@ -43,11 +43,15 @@ export function ExpectedSalesScreen() {
     shares: calculateChannelShares(costing),
     openDayCount: DEFAULT_OPEN_DAY_COUNT,
   }));
-  const matches = useMemo(() => filterByQuery(sellableItems, query, (item) => item.name), [sellableItems, query]);
+  const matches = useMemo(
+    () => filterByQuery(sellableItems, query, (item) => item.name),
+    [sellableItems, query],
+  );
   const summaries = matches
     .flatMap((item) => costing.getItemSummary(item.id) ?? [])
     .filter((summary) => summary.cells.length > 0);
-  const { basisMonthId, projectedNetProfit, hasExpectedSales, incompletePricedItemCount } = costing.getProjection();
+  const { basisMonthId, projectedNetProfit, hasExpectedSales, incompletePricedItemCount } =
+    costing.getProjection();
   const header = <EditorHeader title={t('title')} />;
 
   if (costing.listCells().length === 0) {
@@ -95,7 +99,9 @@ export function ExpectedSalesScreen() {
           />
         </RowGroup>
       )}
-      {sellableItems.length >= MIN_SEARCHABLE_ITEM_COUNT && <SearchField value={query} onChangeText={setQuery} />}
+      {sellableItems.length >= MIN_SEARCHABLE_ITEM_COUNT && (
+        <SearchField value={query} onChangeText={setQuery} />
+      )}
       <SectionLabel title={t(mode === 'day' ? 'perDay' : 'perMonth')} detail={t('autoSave')} />
     </View>
   );
@@ -129,7 +135,9 @@ export function ExpectedSalesScreen() {
           </RowGroupSlice>
         )}
       />
-      {isSplitSheetOpen && <SplitSheet split={split} onApply={setSplit} onClose={() => setIsSplitSheetOpen(false)} />}
+      {isSplitSheetOpen && (
+        <SplitSheet split={split} onApply={setSplit} onClose={() => setIsSplitSheetOpen(false)} />
+      )}
     </Screen>
   );
 }

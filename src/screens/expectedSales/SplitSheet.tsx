@@ -51,7 +51,10 @@ export function SplitSheet({ split, onApply, onClose }: SplitSheetProps) {
   const [invalidShareTotal, setInvalidShareTotal] = useState<Decimal | null>(null);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(splitSchema),
-    defaultValues: { shares: channels.map(({ id }) => split.shares[id] ?? ''), openDayCount: split.openDayCount },
+    defaultValues: {
+      shares: channels.map(({ id }) => split.shares[id] ?? ''),
+      openDayCount: split.openDayCount,
+    },
   });
   const { isDirty } = formState;
 
@@ -74,7 +77,12 @@ export function SplitSheet({ split, onApply, onClose }: SplitSheetProps) {
   const footer = (
     <>
       {invalidShareTotal !== null && (
-        <FieldError message={t('split.invalidTotal', { total: format.percent(invalidShareTotal, 6), expected: format.percent(HUNDRED) })} />
+        <FieldError
+          message={t('split.invalidTotal', {
+            total: format.percent(invalidShareTotal, 6),
+            expected: format.percent(HUNDRED),
+          })}
+        />
       )}
       <Button label={t('split.apply')} onPress={submitForm} />
     </>
@@ -101,7 +109,12 @@ export function SplitSheet({ split, onApply, onClose }: SplitSheetProps) {
           ))}
         </View>
       )}
-      <FormAmountField control={control} name="openDayCount" label={t('split.openDays')} hint={t('split.openDaysHint')} />
+      <FormAmountField
+        control={control}
+        name="openDayCount"
+        label={t('split.openDays')}
+        hint={t('split.openDaysHint')}
+      />
       {hasManyChannels && hasEstimates(costing.records) && (
         <SwitchRow
           className="p-0"

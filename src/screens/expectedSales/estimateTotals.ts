@@ -20,7 +20,9 @@ export function calculateChannelShares(costing: Costing): ChannelShares {
     sumBy(costing.listItemSummaries(), (summary) => summary.findCell(channel.id)?.expectedUnits ?? ZERO),
   );
   const shares = splitByShares(HUNDRED, unitCounts);
-  return Object.fromEntries(costing.channels.map(({ id }, index) => [id, toStoredDecimal(shares[index] ?? ZERO)]));
+  return Object.fromEntries(
+    costing.channels.map(({ id }, index) => [id, toStoredDecimal(shares[index] ?? ZERO)]),
+  );
 }
 
 export function hasEstimates(records: BusinessRecords): boolean {
@@ -46,5 +48,7 @@ export function createResplitChanges(costing: Costing, shares: ChannelShares): R
   const { records } = costing;
   return costing
     .listItemSummaries()
-    .flatMap((summary) => createItemTotalChanges(records, summary, sumItemEstimates(records, summary), shares));
+    .flatMap((summary) =>
+      createItemTotalChanges(records, summary, sumItemEstimates(records, summary), shares),
+    );
 }

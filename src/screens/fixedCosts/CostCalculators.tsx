@@ -84,14 +84,21 @@ export function EndOfServiceCalculator({ onResult }: CalculatorProps) {
   const t = useText('fixedCosts');
   const format = useFormat();
   const { country } = useBusiness();
-  const [texts, setTexts] = useState({ monthlyPay: '', accrualPct: COUNTRY_PRESETS[country].endOfServicePct });
+  const [texts, setTexts] = useState({
+    monthlyPay: '',
+    accrualPct: COUNTRY_PRESETS[country].endOfServicePct,
+  });
 
   function changeTexts(changes: Partial<typeof texts>) {
     const newTexts = { ...texts, ...changes };
     setTexts(newTexts);
     const pay = parseField(newTexts.monthlyPay, FIELD_RULES.amount);
     const rate = parseField(newTexts.accrualPct, FIELD_RULES.endOfServicePct);
-    onResult(pay.ok && pay.value && rate.ok && rate.value ? calculateEndOfServiceAccrual(pay.value, rate.value) : null);
+    onResult(
+      pay.ok && pay.value && rate.ok && rate.value
+        ? calculateEndOfServiceAccrual(pay.value, rate.value)
+        : null,
+    );
   }
 
   return (

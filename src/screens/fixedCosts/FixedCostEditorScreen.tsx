@@ -75,7 +75,9 @@ export function FixedCostEditorScreen({ navigation, route }: ScreenProps<'FixedC
   }
 
   function toPayload(values: z.output<typeof fixedCostSchema>): Payloads['fixedCost'] {
-    const amount = values.includesVat ? toStoredDecimal(removeVat(values.amount, business.vatRate)) : values.amount;
+    const amount = values.includesVat
+      ? toStoredDecimal(removeVat(values.amount, business.vatRate))
+      : values.amount;
     return { name: values.name, amount, period: values.period };
   }
 
@@ -100,7 +102,9 @@ export function FixedCostEditorScreen({ navigation, route }: ScreenProps<'FixedC
   }
 
   function applyCalculatorResult(monthlyAmount: Big | null) {
-    const text = monthlyAmount ? formatMoneyInput(roundMoney(monthlyAmount, business.currency), business.currency) : '';
+    const text = monthlyAmount
+      ? formatMoneyInput(roundMoney(monthlyAmount, business.currency), business.currency)
+      : '';
     setValue('amount', text, { ...MARK_DIRTY, shouldValidate: formState.isSubmitted });
     setValue('period', 'monthly', MARK_DIRTY);
   }
@@ -149,7 +153,12 @@ export function FixedCostEditorScreen({ navigation, route }: ScreenProps<'FixedC
           placeholder={t('editor.namePlaceholder')}
           hint={templateKey && t(`templates.${templateKey}.hint`)}
         />
-        <FormAmountField control={control} name="amount" label={t('editor.amount')} suffix={format.currencyLabel} />
+        <FormAmountField
+          control={control}
+          name="amount"
+          label={t('editor.amount')}
+          suffix={format.currencyLabel}
+        />
         <Field label={t('editor.period')}>
           <Chips
             accessibilityLabel={t('editor.period')}
@@ -158,7 +167,10 @@ export function FixedCostEditorScreen({ navigation, route }: ScreenProps<'FixedC
             onChange={(value) => setValue('period', value, MARK_DIRTY)}
           />
         </Field>
-        <IncludesVatSwitch value={includesVat} onChange={(value) => setValue('includesVat', value, MARK_DIRTY)} />
+        <IncludesVatSwitch
+          value={includesVat}
+          onChange={(value) => setValue('includesVat', value, MARK_DIRTY)}
+        />
       </Card>
       {!isCalculatorFirst && calculatorCard}
       {fixedCost ? (

@@ -51,7 +51,11 @@ function FixedCostRow({ fixedCost, monthlyAmount, sharePct }: FixedCostSummary['
       <Row
         icon={PERIOD_ICONS[period]}
         title={name}
-        subtitle={period === 'monthly' ? t('periods.monthly') : t(`paidEvery.${period}`, { amount: format.money(amount) })}
+        subtitle={
+          period === 'monthly'
+            ? t('periods.monthly')
+            : t(`paidEvery.${period}`, { amount: format.money(amount) })
+        }
         trailing={
           <>
             <MoneyText amount={monthlyAmount} />
@@ -78,7 +82,9 @@ export function FixedCostsSection() {
   );
   const addFixedCost = () => navigation.navigate('FixedCostEditor');
   const guide = (
-    <ForgottenCostsGuide onSelect={(templateKey) => navigation.navigate('FixedCostEditor', { templateKey })} />
+    <ForgottenCostsGuide
+      onSelect={(templateKey) => navigation.navigate('FixedCostEditor', { templateKey })}
+    />
   );
 
   if (lines.length === 0) {

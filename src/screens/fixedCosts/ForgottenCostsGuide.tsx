@@ -36,7 +36,11 @@ function GuideSheet({ onSelect, onClose }: GuideProps & { onClose: () => void })
               title={name}
               subtitle={t(`templates.${key}.hint`)}
               trailing={
-                isAdded ? <Badge tone="profit" icon="check" label={t('guide.added')} /> : <Icon name="plus" color="primary" />
+                isAdded ? (
+                  <Badge tone="profit" icon="check" label={t('guide.added')} />
+                ) : (
+                  <Icon name="plus" color="primary" />
+                )
               }
               onPress={() => {
                 onClose();

@@ -29,7 +29,9 @@ export function LossSummaryRow() {
               ? t('list.lossCount', { count })
               : t('matrix.monthlyLoss', { count, amount: format.money(monthlyLoss) })
           }
-          subtitle={t('matrix.lossChannels', { names: format.names(channels.map((channel) => channel.name)) })}
+          subtitle={t('matrix.lossChannels', {
+            names: format.names(channels.map((channel) => channel.name)),
+          })}
           hasChevron
           onPress={() => navigation.navigate('FlaggedItems', { flag: 'loss' })}
         />

@@ -39,7 +39,15 @@ interface MatrixCellProps {
   onPress: () => void;
 }
 
-export function MatrixCell({ itemName, channelName, cell, isOffered, projection, metric, onPress }: MatrixCellProps) {
+export function MatrixCell({
+  itemName,
+  channelName,
+  cell,
+  isOffered,
+  projection,
+  metric,
+  onPress,
+}: MatrixCellProps) {
   const t = useText('channels');
   const tCommon = useText('common');
   const format = useFormat();
@@ -52,13 +60,24 @@ export function MatrixCell({ itemName, channelName, cell, isOffered, projection,
     }
     const caption = t('matrix.atPrice', { price: format.money(cell.price) });
     if (cell.isIncomplete) {
-      return { appearance: 'incomplete', icon: 'alert-outline', caption, spokenFigure: t('matrix.incomplete') };
+      return {
+        appearance: 'incomplete',
+        icon: 'alert-outline',
+        caption,
+        spokenFigure: t('matrix.incomplete'),
+      };
     }
-    const profit = metric === 'afterFixed' ? calculateProfitAfterFixedCosts(cell, projection) : cell.unitProfit;
+    const profit =
+      metric === 'afterFixed' ? calculateProfitAfterFixedCosts(cell, projection) : cell.unitProfit;
     if (profit === null) return { appearance: 'neutral', caption };
     const appearance = SIGN_APPEARANCES[getMoneySign(profit, format.currency)];
     if (metric !== 'margin') {
-      return { appearance, caption, figure: format.signedMoney(profit), spokenFigure: format.spokenMoney(profit) };
+      return {
+        appearance,
+        caption,
+        figure: format.signedMoney(profit),
+        spokenFigure: format.spokenMoney(profit),
+      };
     }
     const figure = cell.marginPct ? format.percent(cell.marginPct) : undefined;
     return { appearance, caption, figure, spokenFigure: figure };
@@ -70,7 +89,9 @@ export function MatrixCell({ itemName, channelName, cell, isOffered, projection,
     <View className="flex-1 justify-center">
       <Pressable
         role="button"
-        accessibilityLabel={[itemName, channelName, spokenFigure, caption].filter(Boolean).join(tCommon('listSeparator'))}
+        accessibilityLabel={[itemName, channelName, spokenFigure, caption]
+          .filter(Boolean)
+          .join(tCommon('listSeparator'))}
         onPress={() => onPress()}
         className={`min-h-12 items-center justify-center rounded-control border px-0.5 py-0.5 active:opacity-60 ${className}`}
       >

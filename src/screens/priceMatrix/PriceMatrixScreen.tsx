@@ -41,7 +41,10 @@ export function PriceMatrixScreen({ navigation }: ScreenProps<'PriceMatrix'>) {
   const page = usePage(costing.channels.length, countVisibleColumns(width, fontScale));
   const channels = costing.channels.slice(page.startIndex, page.endIndex);
   const matches = useMemo(() => filterByQuery(items, query ?? '', (item) => item.name), [items, query]);
-  const editCell = useCallback((itemId: string, channelId: string) => setEditedCell({ itemId, channelId }), []);
+  const editCell = useCallback(
+    (itemId: string, channelId: string) => setEditedCell({ itemId, channelId }),
+    [],
+  );
 
   if (items.length === 0) {
     return (

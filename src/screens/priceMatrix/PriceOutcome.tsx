@@ -26,7 +26,9 @@ export function PriceOutcome({ breakdown, projection }: PriceOutcomeProps) {
         {format.percent(breakdown.marginPct)}
       </Text>
     ),
-    afterFixed: profitAfterFixedCosts && <MoneyText amount={profitAfterFixedCosts} isSigned variant="control" />,
+    afterFixed: profitAfterFixedCosts && (
+      <MoneyText amount={profitAfterFixedCosts} isSigned variant="control" />
+    ),
   };
   return (
     <View className={`flex-row rounded-control p-2 ${breakdown?.isLoss ? 'bg-loss-tint' : 'bg-background'}`}>

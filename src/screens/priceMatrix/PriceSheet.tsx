@@ -23,7 +23,10 @@ import { useCosting } from '@/stores/useCosting';
 
 import { PriceOutcome } from './PriceOutcome';
 
-const priceSchema = z.object({ price: createNullableDecimalSchema(FIELD_RULES.price), isOffered: z.boolean() });
+const priceSchema = z.object({
+  price: createNullableDecimalSchema(FIELD_RULES.price),
+  isOffered: z.boolean(),
+});
 
 interface PriceSheetProps {
   itemId: string;
@@ -41,7 +44,8 @@ export function PriceSheet({ itemId, channelId, onClose }: PriceSheetProps) {
   const confirmDiscard = useDiscardConfirmation();
   const costing = useCosting();
   const [defaultValues] = useState(() => {
-    const { price = null, isOffered = true } = costing.records.channelPrices.get(getCellId(itemId, channelId)) ?? {};
+    const { price = null, isOffered = true } =
+      costing.records.channelPrices.get(getCellId(itemId, channelId)) ?? {};
     return { price: price === null ? '' : formatMoneyInput(price, format.currency), isOffered };
   });
   const { control, handleSubmit, setValue, resetField, formState } = useForm({
@@ -98,7 +102,11 @@ export function PriceSheet({ itemId, channelId, onClose }: PriceSheetProps) {
             name="price"
             label={t('price.label')}
             placeholder={item.basePrice === null ? undefined : format.money(item.basePrice)}
-            hint={item.basePrice === null ? undefined : t('price.baseHint', { price: format.money(item.basePrice) })}
+            hint={
+              item.basePrice === null
+                ? undefined
+                : t('price.baseHint', { price: format.money(item.basePrice) })
+            }
             suffix={format.currencyLabel}
           />
           {cost.isIncomplete ? (
@@ -111,7 +119,9 @@ export function PriceSheet({ itemId, channelId, onClose }: PriceSheetProps) {
           ) : (
             <PriceOutcome
               breakdown={
-                price === null ? null : calculatePriceBreakdown(getProfitFormula(costing, item, cost, channel), price)
+                price === null
+                  ? null
+                  : calculatePriceBreakdown(getProfitFormula(costing, item, cost, channel), price)
               }
               projection={costing.getProjection()}
             />
