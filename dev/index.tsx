@@ -8,13 +8,16 @@ import { createPhoneServices } from '@/services/phone/createPhoneServices';
 import { createPreviewApp } from './preview/createPreviewApp';
 import { findCase } from './seed/findCase';
 import { prepareDevice } from './seed/prepareDevice';
-import { createBillingStandIns } from './standIns/billing';
+import { createFakeStore } from './standIns/fakeStore';
 
 async function createDevApp(): Promise<ComponentType> {
   const phoneServices = createPhoneServices(process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:8000');
-  const services = { ...phoneServices, ...createBillingStandIns(phoneServices.keyValueStorage) };
-  if (Platform.OS === 'web') return createPreviewApp(services);
+  if (Platform.OS === 'web') return createPreviewApp(phoneServices);
 
+  const services = {
+    ...phoneServices,
+    createBilling: createFakeStore(phoneServices.keyValueStorage).createBilling,
+  };
   await prepareDevice(services, { changes: findCase(process.env.EXPO_PUBLIC_CASE ?? null) });
   return createApp(services);
 }

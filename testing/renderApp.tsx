@@ -35,7 +35,7 @@ export function createTestServices() {
     deviceLocale: { languageCode: 'en', regionCode: 'BH' },
     recordDirection: jest.fn(),
     shareText: jest.fn(async () => {}),
-    ...createBillingStandIns(keyValueStorage),
+    ...createBillingStandIns(keyValueStorage, clock),
     ...createScanStandIns(keyValueStorage),
   };
 }

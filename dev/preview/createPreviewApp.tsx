@@ -9,6 +9,7 @@ import type { Services } from '@/services/services';
 
 import { findCase } from '../seed/findCase';
 import { prepareDevice } from '../seed/prepareDevice';
+import { createBillingStandIns } from '../standIns/billing';
 import { createKeyValueTokenStorage } from '../standIns/keyValueTokenStorage';
 import { createScanStandIns } from '../standIns/scan';
 import { previewConnectivity } from './previewConnectivity';
@@ -31,6 +32,7 @@ export async function createPreviewApp(phoneServices: Services): Promise<Compone
   const clockOffset = query.has('now') ? Date.parse(query.get('now') ?? '') - Date.now() : 0;
   const services: Services = {
     ...phoneServices,
+    ...createBillingStandIns(phoneServices.keyValueStorage),
     ...createScanStandIns(phoneServices.keyValueStorage),
     tokenStorage: createKeyValueTokenStorage(phoneServices.keyValueStorage),
     connectivity: previewConnectivity,

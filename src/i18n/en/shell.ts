@@ -28,6 +28,10 @@ export const shell = {
     newerFormat:
       'It was saved by a newer version of Maksab. Update the app to open it. Nothing has been changed.',
     retry: 'Try again',
+    erase: 'Erase this phone’s copy',
+    eraseTitle: 'Erase the data on this phone?',
+    eraseMessage:
+      'If you have an account, its cloud copy comes back. Anything that was only on this phone is lost for good.',
   },
   languages: { en: 'English', ar: 'العربية' },
   businessTypes: {

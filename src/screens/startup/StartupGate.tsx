@@ -3,11 +3,34 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { useWriteGuard } from '@/components/business/useSave';
+import { Button } from '@/components/ui/Button';
+import { useDialog } from '@/components/ui/Dialog';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useText } from '@/i18n/LocaleProvider';
 import { useStores } from '@/stores/StoresProvider';
 import { FONT_ASSETS } from '@/theme/fonts';
+
+/** The last resort for data that is damaged for good. A signed-in phone then downloads its cloud copy. */
+function EraseButton() {
+  const t = useText('shell');
+  const { sessionStore } = useStores();
+  const { confirm } = useDialog();
+  const guardWrite = useWriteGuard();
+
+  async function confirmErase() {
+    const isConfirmed = await confirm({
+      title: t('readFailure.eraseTitle'),
+      message: t('readFailure.eraseMessage'),
+      confirmLabel: t('readFailure.erase'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await guardWrite(sessionStore.getState().eraseLocalData());
+  }
+
+  return <Button variant="plain" label={t('readFailure.erase')} onPress={confirmErase} />;
+}
 
 /** Keeps the splash screen until the fonts and the stored data are read, and offers a retry if a read fails. */
 export function StartupGate({ children }: { children: ReactNode }) {
@@ -39,7 +62,9 @@ export function StartupGate({ children }: { children: ReactNode }) {
         title={t('readFailure.title')}
         message={t(errorCode === 'newerFormat' ? 'readFailure.newerFormat' : 'readFailure.message')}
         action={{ label: t('readFailure.retry'), onPress: retryLoad }}
-      />
+      >
+        {errorCode === 'invalidData' && <EraseButton />}
+      </EmptyState>
     </Screen>
   );
 }
