@@ -2,7 +2,7 @@
 
 import logging.config
 
-from maksab.ai.provider import create_ai_provider
+from maksab.ai.openai_provider import create_ai_provider
 from maksab.app import create_app
 from maksab.auth.codes import generate_random_code
 from maksab.billing.verifier import create_purchase_verifier

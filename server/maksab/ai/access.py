@@ -1,0 +1,33 @@
+"""Decides whether an account's data may go to the provider."""
+
+from datetime import UTC, datetime
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from maksab.ai.provider import AiProvider
+from maksab.billing.entitlements import read_entitlement
+from maksab.context import begin_transaction, get_services
+from maksab.errors import ApiError
+from maksab.records.payloads import AI_CONSENT_ID
+from maksab.sync.repository import read_payload
+
+
+def has_consent(session: Session, account_id: UUID) -> bool:
+    consent = read_payload(session, account_id, "aiConsent", AI_CONSENT_ID)
+    return consent is not None and consent["granted"] is True
+
+
+def require_ai_access(account_id: UUID) -> None:
+    with begin_transaction() as session:
+        if read_entitlement(session, account_id, datetime.now(UTC)).tier != "pro":
+            raise ApiError(402, "subscription_required", "The account has no active subscription.")
+        if not has_consent(session, account_id):
+            raise ApiError(403, "consent_required", "The account has no aiConsent record with granted set to true.")
+
+
+def require_provider() -> AiProvider:
+    provider = get_services().ai_provider
+    if provider is None:
+        raise ApiError(503, "ai_not_configured", "The server has no AI provider: AI_BASE_URL is not set.")
+    return provider
