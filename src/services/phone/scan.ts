@@ -1,5 +1,0 @@
-import type { ScanServices } from '../scan';
-
-export function createPhoneScanServices(): ScanServices {
-  return {};
-}
