@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from maksab.ai.provider import AiProvider
-from maksab.billing.entitlements import read_entitlement
+from maksab.billing.entitlements import is_entitled
 from maksab.context import begin_transaction, get_services
 from maksab.errors import ApiError
 from maksab.records.payloads import AI_CONSENT_ID
@@ -20,7 +20,7 @@ def has_consent(session: Session, account_id: UUID) -> bool:
 
 def require_ai_access(account_id: UUID) -> None:
     with begin_transaction() as session:
-        if read_entitlement(session, account_id, datetime.now(UTC)).tier != "pro":
+        if not is_entitled(session, account_id, datetime.now(UTC)):
             raise ApiError(402, "subscription_required", "The account has no active subscription.")
         if not has_consent(session, account_id):
             raise ApiError(403, "consent_required", "The account has no aiConsent record with granted set to true.")

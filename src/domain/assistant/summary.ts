@@ -11,7 +11,14 @@ import { compareText } from '../search';
 import { toDisplayCost } from '../units';
 
 // In characters of JSON. With the fixed fields they stay below the server's limit of 16,000.
-const BUDGETS = { items: 7000, materials: 2500, channels: 1000, fixedCosts: 1000, months: 1200, suggestions: 1500 };
+const BUDGETS = {
+  items: 7000,
+  materials: 2500,
+  channels: 1000,
+  fixedCosts: 1000,
+  months: 1200,
+  suggestions: 1500,
+};
 const MAX_CELLS_PER_ITEM = 8;
 const MIN_PREFIXED_WORD_LENGTH = 3;
 
@@ -76,16 +83,19 @@ export function buildBusinessSummary(costing: Costing, questions: readonly strin
   const sortByMention = createMentionSorter(questions);
   const projection = costing.getProjection();
   const breakEven = calculateBreakEven(costing, today.slice(0, 7));
-  const priceChanges = new Map(calculateRadar(costing, today).entries.map((entry) => [entry.material.id, entry]));
+  const priceChanges = new Map(
+    calculateRadar(costing, today).entries.map((entry) => [entry.material.id, entry]),
+  );
   const getImpact = (materialId: string) => priceChanges.get(materialId)?.monthlyImpact ?? ZERO;
 
   const items = costing.listItemSummaries().filter(({ item }) => !item.archived);
   const materials = [...records.materials.values()].sort(
-    (left, right) => compareDecimals(getImpact(left.id), getImpact(right.id)) || compareText(left.name, right.name),
+    (left, right) =>
+      compareDecimals(getImpact(left.id), getImpact(right.id)) || compareText(left.name, right.name),
   );
   const fixedCosts = Array.from(records.fixedCosts.values(), (cost) => ({
     name: cost.name,
-    monthlyAmount: calculateMonthlyAmount(cost),
+    monthlyAmount: calculateMonthlyAmount(cost.amount, cost.period),
   })).sort((left, right) => compareDecimals(right.monthlyAmount, left.monthlyAmount));
 
   function describeItem({ item, cost, cells, monthlyProfit }: ItemSummary): object {
@@ -121,7 +131,10 @@ export function buildBusinessSummary(costing: Costing, questions: readonly strin
     incompleteCostItemCount: projection.incompleteItemCount,
     breakEven:
       breakEven.status === 'reachable'
-        ? { unitsPerMonth: formatFigure(breakEven.unitsPerMonth), unitsPerDay: formatFigure(breakEven.unitsPerDay) }
+        ? {
+            unitsPerMonth: formatFigure(breakEven.unitsPerMonth),
+            unitsPerDay: formatFigure(breakEven.unitsPerDay),
+          }
         : 'cannot break even',
     items: fitList(
       sortByMention(items.sort(compareItems), ({ item }) => item.name),

@@ -73,7 +73,9 @@ export function listCandidates(records: BusinessRecords, docType: DocType): Name
 
 export function hasPriceChangeAfter(records: BusinessRecords, material: Material, dayId: string): boolean {
   const latestChange = listPriceChanges(records, material).at(-1);
-  return latestChange !== undefined && getDayId(latestChange.entry.changedAt, records.business.country) > dayId;
+  return (
+    latestChange !== undefined && getDayId(latestChange.entry.changedAt, records.business.country) > dayId
+  );
 }
 
 /** A free sample, or an invoice older than the current price, must not replace that price unasked. */

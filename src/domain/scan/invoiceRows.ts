@@ -93,8 +93,7 @@ export function createInvoiceReviewer(costing: Costing, draft: ScanDraft, now: n
       differentBought: isOtherSize ? toQuantity(pack) : null,
     };
     // Taking VAT off a printed price leaves a remainder below the minor unit, which is not a price change.
-    const isSamePrice =
-      !adoptsPack && oldValue?.eq(roundMoney(packPrice, business.currency)) === true;
+    const isSamePrice = !adoptsPack && oldValue?.eq(roundMoney(packPrice, business.currency)) === true;
     if (!row.updatesPrice || isSamePrice) return { ...review, oldValue, newValue: oldValue, packs };
 
     const fields: Partial<Payloads['material']> = {
@@ -161,7 +160,11 @@ export function createInvoiceReviewer(costing: Costing, draft: ScanDraft, now: n
       type: 'purchaseLine',
       // A purchase line never changes its month, so the month is part of the id.
       id: `${row.id}.${draft.monthId}`,
-      payload: createPurchaseLinePayload(draft.monthId, { material: boughtMaterial, packs: packCount, amount }),
+      payload: createPurchaseLinePayload(draft.monthId, {
+        material: boughtMaterial,
+        packs: packCount,
+        amount,
+      }),
     };
     return { ...result, changes: [...result.changes, purchase] };
   };

@@ -51,9 +51,15 @@ export function calculateLineAmount(row: DraftRow, business: Business): LineAmou
   if (!packCount || !price) return lineTotal && { amount: lineTotal, isMismatch: false };
   const product = packCount.times(price);
   if (!lineTotal) return { amount: product, isMismatch: false };
-  if (isWithinRounding(product, lineTotal, packCount, business)) return { amount: lineTotal, isMismatch: false };
+  if (isWithinRounding(product, lineTotal, packCount, business))
+    return { amount: lineTotal, isMismatch: false };
   // Many tax invoices print the price without VAT and the line total with it.
-  const isTotalWithVat = isWithinRounding(addVat(product, getSupplierVatRate(business)), lineTotal, packCount, business);
+  const isTotalWithVat = isWithinRounding(
+    addVat(product, getSupplierVatRate(business)),
+    lineTotal,
+    packCount,
+    business,
+  );
   return isTotalWithVat ? { amount: product, isMismatch: false } : { amount: lineTotal, isMismatch: true };
 }
 
@@ -64,7 +70,8 @@ export function checkInvoiceTotal(draft: ScanDraft, business: Business): TotalCh
   if (!invoiceTotal || amounts.length < draft.rows.length) return { status: 'unknown' };
 
   const linesTotal = sum(amounts);
-  const equalsTotal = (amount: Big) => isWithinRounding(amount, invoiceTotal, new Big(amounts.length), business);
+  const equalsTotal = (amount: Big) =>
+    isWithinRounding(amount, invoiceTotal, new Big(amounts.length), business);
   const totals = { linesTotal, invoiceTotal };
   if (equalsTotal(linesTotal)) return { status: 'equal', ...totals };
   const isVatOnTop = !draft.pricesIncludeVat && equalsTotal(addVat(linesTotal, getSupplierVatRate(business)));

@@ -5,7 +5,14 @@ import { createSaleLineChanges, getMonthData } from '../months';
 import { type BusinessRecords, getSaleLineId, type Item, type RecordChange } from '../records';
 import { FIELD_RULES, normalizeName } from '../validation';
 import type { DraftRow, ScanDraft } from './draft';
-import { beginRowReview, hasErrors, isLargeChange, readNumber, rejectRow, type RowReviewer } from './rowReview';
+import {
+  beginRowReview,
+  hasErrors,
+  isLargeChange,
+  readNumber,
+  rejectRow,
+  type RowReviewer,
+} from './rowReview';
 
 function findItem(records: BusinessRecords, row: DraftRow): Item | undefined {
   const item = row.action === 'update' ? records.items.get(row.recordId ?? '') : undefined;

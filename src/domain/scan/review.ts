@@ -11,7 +11,8 @@ import { createMenuReviewer, createSalesReviewer } from './itemRows';
 import { needsAttention, rejectRow, type RowReview, type RowReviewer } from './rowReview';
 
 /** What the owner must still do before the scan can be saved. */
-export type ReviewBlocker = 'vatUnanswered' | 'channelMissing' | 'monthClosed' | 'rowsUnchecked' | 'allSkipped';
+export type ReviewBlocker =
+  'vatUnanswered' | 'channelMissing' | 'monthClosed' | 'rowsUnchecked' | 'allSkipped';
 
 export interface ScanReview {
   rows: RowReview[];
@@ -78,7 +79,8 @@ export function reviewScan(costing: Costing, draft: ScanDraft, now: number): Sca
     rows,
     uncheckedRows,
     includedRowCount: includedRows.length,
-    newItemCount: draft.docType === 'invoice' ? 0 : draft.rows.filter((row) => row.action === 'create').length,
+    newItemCount:
+      draft.docType === 'invoice' ? 0 : draft.rows.filter((row) => row.action === 'create').length,
     monthlyImpact: impacts.length > 0 ? sum(impacts) : null,
     blocker,
     changes: blocker ? [] : includedRows.flatMap((review) => review.changes),

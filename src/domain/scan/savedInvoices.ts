@@ -53,9 +53,13 @@ export function findInvoiceRepeat(
   if (saved) return { kind: 'sameInvoice', savedAt: saved.savedAt };
 
   const storedLines = [...getMonthData(records, draft.monthId).purchaseLines.values()];
-  const purchases = listPurchases(review.rows.flatMap(({ row, changes }) => (row.action === 'skip' ? [] : changes)));
+  const purchases = listPurchases(
+    review.rows.flatMap(({ row, changes }) => (row.action === 'skip' ? [] : changes)),
+  );
   const areAllStored = purchases.every(({ materialId, packs, amount }) =>
-    storedLines.some((line) => line.materialId === materialId && line.packs === packs && line.amount === amount),
+    storedLines.some(
+      (line) => line.materialId === materialId && line.packs === packs && line.amount === amount,
+    ),
   );
   return purchases.length > 0 && areAllStored ? { kind: 'samePurchases' } : null;
 }
