@@ -6,6 +6,11 @@ export async function subscribeDevice({ services, sessionStore, subscription }: 
   await sessionStore.getState().requestCode(email, 'en');
   await sessionStore.getState().signIn(email, '000000');
 
-  const outcome = await subscription.purchase({ id: 'monthly', priceText: '', trialDayCount: 7 });
+  const outcome = await subscription.purchase({
+    id: 'monthly',
+    price: '9.99',
+    priceText: '$9.99',
+    trialDayCount: 7,
+  });
   if (outcome !== 'subscribed') throw new Error(`The purchase for ${email} ended as "${outcome}".`);
 }

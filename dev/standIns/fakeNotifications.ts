@@ -1,4 +1,4 @@
-import type { NotificationPermission, Notifications, ScheduledNotification } from '@/services/billing';
+import type { Notifications, ScheduledNotification } from '@/services/billing';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 
 import { createStoredState } from './storedState';
@@ -6,16 +6,18 @@ import { createStoredState } from './storedState';
 export const FAKE_NOTIFICATIONS_KEY = 'standIns/notifications';
 
 export interface FakeNotificationsState {
-  permission: NotificationPermission;
+  isPermitted: boolean;
   /** What the owner answers to the system's prompt. */
-  promptAnswer: NotificationPermission;
+  acceptsPrompt: boolean;
+  promptCount: number;
   scheduled: ScheduledNotification[];
 }
 
 export function createFakeNotifications(storage: KeyValueStorage) {
   const state = createStoredState<FakeNotificationsState>(storage, FAKE_NOTIFICATIONS_KEY, {
-    permission: 'undetermined',
-    promptAnswer: 'granted',
+    isPermitted: false,
+    acceptsPrompt: true,
+    promptCount: 0,
     scheduled: [],
   });
 
@@ -24,12 +26,12 @@ export function createFakeNotifications(storage: KeyValueStorage) {
   }
 
   const notifications: Notifications = {
-    getPermission: async () => (await state.read()).permission,
+    hasPermission: async () => (await state.read()).isPermitted,
     setChannelName: async () => {},
     async requestPermission() {
-      const { permission, promptAnswer } = await state.read();
-      if (permission === 'undetermined') await state.update({ permission: promptAnswer });
-      return notifications.getPermission();
+      const { acceptsPrompt, promptCount } = await state.read();
+      await state.update({ isPermitted: acceptsPrompt, promptCount: promptCount + 1 });
+      return acceptsPrompt;
     },
     async schedule(notification) {
       await state.update({ scheduled: [...(await listOtherNotifications(notification.id)), notification] });

@@ -60,8 +60,8 @@ export function createFakeStore(storage: KeyValueStorage, clock: Clock = systemC
         const { plansStatus, trialDayCount } = await state.read();
         if (plansStatus !== 'available') return { status: plansStatus };
         const plans: Plan[] = [
-          { id: 'yearly', priceText: '$79.99', trialDayCount },
-          { id: 'monthly', priceText: '$9.99', trialDayCount },
+          { id: 'yearly', price: '79.99', priceText: '$79.99', trialDayCount },
+          { id: 'monthly', price: '9.99', priceText: '$9.99', trialDayCount },
         ];
         return { status: 'available', plans };
       },

@@ -1,6 +1,9 @@
 import type { components } from '@/api/schema';
 
+import Big from 'big.js';
+
 import { toEpochMs } from './calendar';
+import { calculatePercentage, toBig } from './decimal';
 
 export type Entitlement = components['schemas']['Entitlement'];
 export type PlanId = NonNullable<Entitlement['plan']>;
@@ -38,4 +41,33 @@ export function findActiveTrial(entitlement: Entitlement | null, now: number): T
   if (endsAtMs <= now) return null;
   const reminderAt = endsAtMs - TRIAL_REMINDER_LEAD_MS;
   return { endsAt: entitlement.trialEndsAt, reminderAt: reminderAt > now ? reminderAt : null };
+}
+
+export interface SubscriptionMilestone {
+  kind: 'trialEnds' | 'renews' | 'grantEnds' | 'awaitingRenewal' | 'ended';
+  date: string;
+}
+
+/** The date that matters next, or last. Null for an account that never had the paid tier. */
+export function getSubscriptionMilestone(
+  entitlement: Entitlement | null,
+  now: number,
+): SubscriptionMilestone | null {
+  if (!entitlement?.expiresAt) return null;
+  const date = entitlement.expiresAt;
+  if (entitlement.tier === 'free') return { kind: 'ended', date };
+  if (isAwaitingRenewal(entitlement, now)) return { kind: 'awaitingRenewal', date };
+  const trial = findActiveTrial(entitlement, now);
+  if (trial) return { kind: 'trialEnds', date: trial.endsAt };
+  return { kind: entitlement.plan ? 'renews' : 'grantEnds', date };
+}
+
+/** How much less the yearly plan costs than 12 months, rounded down to a whole percentage. Null without a saving. */
+export function calculateYearlySavingPct(plans: readonly { id: PlanId; price: string }[]): Big | null {
+  const monthly = plans.find((plan) => plan.id === 'monthly');
+  const yearly = plans.find((plan) => plan.id === 'yearly');
+  if (!monthly || !yearly) return null;
+  const twelveMonthPrice = toBig(monthly.price).times('12');
+  const savingPct = calculatePercentage(twelveMonthPrice.minus(yearly.price), twelveMonthPrice);
+  return savingPct?.gte('1') ? savingPct.round(0, Big.roundDown) : null;
 }

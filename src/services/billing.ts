@@ -4,7 +4,9 @@ import type { Entitlement, PlanId } from '@/domain/subscription';
 
 export interface Plan {
   id: PlanId;
-  /** The amount billed each period, as the store formats it. */
+  /** The amount billed each period, as a decimal string in the store's currency. */
+  price: string;
+  /** `price` as the store formats it. */
   priceText: string;
   /** Null when the customer is not eligible for a free trial. */
   trialDayCount: number | null;
@@ -31,8 +33,6 @@ export interface Billing {
   getEntitlement(): Promise<Entitlement>;
 }
 
-export type NotificationPermission = 'undetermined' | 'granted' | 'denied';
-
 export interface ScheduledNotification {
   /** Replaces a scheduled notification with the same id. */
   id: string;
@@ -44,10 +44,11 @@ export interface ScheduledNotification {
 
 /** Local notifications. */
 export interface Notifications {
-  getPermission(): Promise<NotificationPermission>;
+  hasPermission(): Promise<boolean>;
   /** Android lists the app's notifications under `channelName` in its settings. */
   setChannelName(channelName: string): Promise<void>;
-  requestPermission(): Promise<NotificationPermission>;
+  /** Resolves to whether the permission is granted. */
+  requestPermission(): Promise<boolean>;
   schedule(notification: ScheduledNotification): Promise<void>;
   cancel(id: string): Promise<void>;
   /** Opens the system settings, where a denied permission can be granted. */

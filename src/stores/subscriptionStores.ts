@@ -4,6 +4,7 @@ import type { Plan, PlansResult, PurchaseResult, RestoreResult } from '@/service
 import type { CoreStores } from './createStores';
 import { createEntitlementController } from './entitlementStore';
 import { createPurchaseVerification, type VerificationOutcome } from './purchaseVerification';
+import { createTrialReminder } from './trialReminder';
 
 const CHECK_INTERVAL_MS = 60_000;
 
@@ -46,6 +47,17 @@ export function createSubscriptionStores(core: CoreStores) {
     void verification.resume();
   }
 
+  /** The store's plans, without a trial for an account that has had its one. */
+  async function getPlans(): Promise<PlansResult> {
+    const [result] = await Promise.all([billing.getPlans(), refreshEntitlement()]);
+    if (result.status !== 'available' || sessionStore.getState().status !== 'signedIn') return result;
+    const { entitlement } = entitlements.store.getState();
+    // With its entitlement unknown, the account could pay for what it already has.
+    if (entitlement === null) return { status: 'failed' };
+    if (entitlement.trialEndsAt === null) return result;
+    return { ...result, plans: result.plans.map((plan) => ({ ...plan, trialDayCount: null })) };
+  }
+
   async function runStoreFlow(getResult: () => Promise<StoreResult>): Promise<PurchaseOutcome> {
     const { accountId } = sessionStore.getState();
     if (accountId === null) throw new Error('A purchase or restore requires a signed-in account');
@@ -59,7 +71,8 @@ export function createSubscriptionStores(core: CoreStores) {
     verificationStore: verification.store,
     refreshEntitlement,
     resumeVerification: verification.resume,
-    getPlans: (): Promise<PlansResult> => billing.getPlans(),
+    trialReminder: createTrialReminder(core),
+    getPlans,
     purchase: (plan: Plan) => runStoreFlow(() => billing.purchase(plan)),
     restore: () => runStoreFlow(() => billing.restore()),
 

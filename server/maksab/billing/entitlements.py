@@ -13,12 +13,13 @@ from maksab.schemas import format_timestamp
 
 
 def read_entitlement(session: Session, account_id: UUID, now: datetime) -> Entitlement:
-    """Return the account's entitlement at `now`. Its purchase and its grant count until the later of their ends."""
+    """Return the account's entitlement at `now`, from its purchase while that runs and otherwise from its grant."""
     row = session.get(EntitlementRow, account_id) or EntitlementRow()
-    expires_at = max(filter(None, (row.expires_at, row.granted_until)), default=None)
-    is_active = expires_at is not None and expires_at > now
-    # While a purchase runs, the store bills for it, so its plan is reported even under a longer grant.
     has_active_purchase = row.expires_at is not None and row.expires_at > now
+    last_end = max(filter(None, (row.expires_at, row.granted_until)), default=None)
+    # The store bills again when a purchase's period ends, so a longer grant must not hide that date.
+    expires_at = row.expires_at if has_active_purchase else last_end
+    is_active = expires_at is not None and expires_at > now
     return Entitlement(
         tier="pro" if is_active else "free",
         plan=row.plan if has_active_purchase else None,

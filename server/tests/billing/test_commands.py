@@ -1,3 +1,5 @@
+from datetime import datetime
+
 import pytest
 
 
@@ -23,10 +25,19 @@ def test_grant_normalizes_the_address(device, run_command):
     assert result.output == "The account has the paid tier until 2027-01-11T09:00:00.000Z.\n"
 
 
-def test_grant_starts_after_an_active_purchase(device, verify, run_command):
+def test_grant_does_not_hide_the_renewal_date_of_a_purchase(device, verify, run_command):
     verify(device)
 
     run_command("grant-subscription", "owner@example.com", "--days", "10")
+
+    assert device.pull()["entitlement"]["expiresAt"] == "2027-02-10T09:00:00.000Z"
+
+
+def test_grant_starts_after_an_active_purchase(device, verify, run_command, clock):
+    verify(device)
+    run_command("grant-subscription", "owner@example.com", "--days", "10")
+
+    clock.move_to(datetime.fromisoformat("2027-02-11T09:00:00Z"))
 
     assert device.pull()["entitlement"]["expiresAt"] == "2027-02-20T09:00:00.000Z"
 

@@ -4,6 +4,12 @@ import { Platform } from 'react-native';
 import type { Notifications } from '../billing';
 
 const CHANNEL_ID = 'reminders';
+const FOREGROUND_BEHAVIOR = {
+  shouldShowBanner: true,
+  shouldShowList: true,
+  shouldPlaySound: false,
+  shouldSetBadge: false,
+};
 
 /** Importing expo-notifications starts its push token listener, so the import waits for the first use. */
 function importLibrary() {
@@ -11,9 +17,9 @@ function importLibrary() {
 }
 
 export const phoneNotifications: Notifications = {
-  async getPermission() {
+  async hasPermission() {
     const { getPermissionsAsync } = await importLibrary();
-    return (await getPermissionsAsync()).status;
+    return (await getPermissionsAsync()).granted;
   },
 
   async setChannelName(name) {
@@ -24,11 +30,14 @@ export const phoneNotifications: Notifications = {
 
   async requestPermission() {
     const { requestPermissionsAsync } = await importLibrary();
-    return (await requestPermissionsAsync()).status;
+    return (await requestPermissionsAsync()).granted;
   },
 
   async schedule({ id, title, body, firesAt }) {
-    const { SchedulableTriggerInputTypes, scheduleNotificationAsync } = await importLibrary();
+    const { SchedulableTriggerInputTypes, scheduleNotificationAsync, setNotificationHandler } =
+      await importLibrary();
+    // Without a handler, a notification that fires while the app is open is not shown.
+    setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
     await scheduleNotificationAsync({
       identifier: id,
       content: { title, body },
