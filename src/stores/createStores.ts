@@ -6,6 +6,7 @@ import { createBuyingListStore } from './buyingListStore';
 import { createCostingCache } from './costingCache';
 import { createSettingsStore } from './settingsStore';
 import { createSubscriptionStores } from './subscriptionStores';
+import { createSuggestionCache } from './suggestionCache';
 
 /** What the stores of a feature are built on. */
 export type CoreStores = Omit<AccountStores, 'start' | 'stop'> & { services: Services };
@@ -23,6 +24,7 @@ export function createStores(services: Services) {
     ai: createAiStores(core),
     buyingListStore: createBuyingListStore(core),
     getCosting: createCostingCache(),
+    getRankedSuggestions: createSuggestionCache(),
 
     async start(): Promise<void> {
       await Promise.all([settingsStore.getState().load(), subscription.start(), account.start()]);
