@@ -8,6 +8,9 @@ import type { DecimalRule } from '@/domain/validation';
 import { AmountInput } from './AmountField';
 import { useAutoSaveAmount } from './useAutoSaveAmount';
 
+/** A list of these rows gets a search field from this length on. */
+export const MIN_SEARCHABLE_ROW_COUNT = 9;
+
 const THREE_COLUMN_MIN_WIDTH = 360;
 
 export interface GridAmount {

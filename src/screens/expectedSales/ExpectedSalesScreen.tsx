@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { MoneyText } from '@/components/business/MoneyText';
+import { MIN_SEARCHABLE_ROW_COUNT } from '@/components/forms/AmountGridRow';
 import { EditorHeader } from '@/components/forms/EditorHeader';
 import { Banner } from '@/components/ui/Banner';
 import { RowGroup, RowGroupSlice, SectionLabel } from '@/components/ui/Card';
@@ -25,7 +26,6 @@ import { calculateChannelShares } from './estimateTotals';
 import { SplitSheet, type SplitSettings } from './SplitSheet';
 
 const DEFAULT_OPEN_DAY_COUNT = '30';
-const MIN_SEARCHABLE_ITEM_COUNT = 9;
 
 export function ExpectedSalesScreen() {
   const t = useText('sales');
@@ -99,7 +99,7 @@ export function ExpectedSalesScreen() {
           />
         </RowGroup>
       )}
-      {sellableItems.length >= MIN_SEARCHABLE_ITEM_COUNT && (
+      {sellableItems.length >= MIN_SEARCHABLE_ROW_COUNT && (
         <SearchField value={query} onChangeText={setQuery} />
       )}
       <SectionLabel title={t(mode === 'day' ? 'perDay' : 'perMonth')} detail={t('autoSave')} />
