@@ -36,7 +36,7 @@ export function createTestServices() {
     recordDirection: jest.fn(),
     shareText: jest.fn(async () => {}),
     ...createBillingStandIns(keyValueStorage, clock),
-    ...createScanStandIns(keyValueStorage),
+    ...createScanStandIns(),
   };
 }
 

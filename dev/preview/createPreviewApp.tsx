@@ -10,8 +10,8 @@ import type { Services } from '@/services/services';
 import { findCase } from '../seed/findCase';
 import { prepareDevice } from '../seed/prepareDevice';
 import { createBillingStandIns } from '../standIns/billing';
+import { pickDrawnPhoto } from '../standIns/drawnGallery';
 import { createKeyValueTokenStorage } from '../standIns/keyValueTokenStorage';
-import { createScanStandIns } from '../standIns/scan';
 import { previewConnectivity } from './previewConnectivity';
 import { installPreviewStyles } from './previewStyles';
 
@@ -33,7 +33,7 @@ export async function createPreviewApp(phoneServices: Services): Promise<Compone
   const services: Services = {
     ...phoneServices,
     ...createBillingStandIns(phoneServices.keyValueStorage),
-    ...createScanStandIns(phoneServices.keyValueStorage),
+    pickPhoto: pickDrawnPhoto,
     tokenStorage: createKeyValueTokenStorage(phoneServices.keyValueStorage),
     connectivity: previewConnectivity,
     clock: { now: () => Date.now() + clockOffset },

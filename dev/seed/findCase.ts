@@ -7,6 +7,7 @@ import { generateBusiness, LARGE_SIZE, USUAL_SIZE } from '../generator/generateB
 const GENERATED_SIZES = new Map([
   ['usual', { ...USUAL_SIZE, closedMonthCount: 2 }],
   ['large', { ...LARGE_SIZE, closedMonthCount: 0 }],
+  ['three-years', { itemCount: 8, materialCount: 12, channelCount: 2, closedMonthCount: 36 }],
 ]);
 
 /** The records of the sample business called `name`, or none when `name` is null. */
