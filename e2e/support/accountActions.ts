@@ -9,7 +9,7 @@ import type { AppDriver } from './appDriver';
 import { API_URL } from './baseConfig';
 
 export function createTestEmail(): string {
-  return `owner-${randomUUID().slice(0, 8)}@example.test`;
+  return `owner.${randomUUID().slice(0, 8)}@example.test`;
 }
 
 export function getSyncButtonName(app: AppDriver, status: string): string {

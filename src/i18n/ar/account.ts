@@ -2,7 +2,7 @@ export const account = {
   section: 'الحساب',
   signIn: 'تسجيل الدخول',
   signInDetail: 'احفظ نسخة سحابية واعمل من أجهزتك الأخرى',
-  signedIn: 'تم الدخول بحساب {{email}}',
+  signedIn: 'تم تسجيل الدخول',
   signedInToEmpty: 'تم الدخول. لا يوجد نشاط في هذا الحساب بعد، فلنجهّزه الآن.',
   later: 'لاحقًا',
   benefits: {
@@ -18,7 +18,7 @@ export const account = {
   },
   code: {
     title: 'تفقّد بريدك',
-    message: 'أرسلنا رمزًا من ستة أرقام إلى {{email}}',
+    message: 'أرسلنا رمزًا من ستة أرقام إلى\n{{email}}',
     label: 'الرمز',
     hint: 'صالح لعشر دقائق. إن لم يصلك فابحث في البريد غير المرغوب فيه.',
     resend: 'أرسل رمزًا جديدًا',
@@ -147,7 +147,7 @@ export const account = {
     current: 'الحالي',
     deleted: 'محذوف',
     kept: 'غير محذوف',
-    otherDetails: 'الأسماء والأرقام متطابقة في النسختين.',
+    otherDetails: 'تختلف النسختان في تفاصيل لا تظهر هنا.',
     restore: 'استرجاع',
     restored: 'تم استرجاع التعديل',
     keepCurrent: 'إبقاء الحالي',
@@ -248,7 +248,8 @@ export const account = {
     phone: 'تُمسح كل البيانات من هذا الهاتف',
     otherDevices: 'تتوقف المزامنة في أجهزتك الأخرى، ونسألك فيها عن مسح نسختها',
     subscriptionTitle: 'الحذف لا يلغي الاشتراك',
-    subscription: 'إن كنت مشتركًا فألغِ اشتراكك من App Store أو Google Play، وإلا استمر المتجر في الخصم.',
+    subscription:
+      'إن كنت مشتركًا فألغِ اشتراكك من App\u00a0Store أو Google\u00a0Play، وإلا استمر المتجر في الخصم.',
     offline: 'حذف الحساب يحتاج إلى اتصال بالإنترنت.',
     signInFirst: 'سجّل الدخول أولًا لنتأكد أن الحساب لك.',
     submit: 'احذف حسابي',

@@ -2,7 +2,7 @@ export const account = {
   section: 'Account',
   signIn: 'Sign in',
   signInDetail: 'Keep a cloud copy and use other devices',
-  signedIn: 'Signed in as {{email}}',
+  signedIn: 'Signed in',
   signedInToEmpty: 'Signed in. This account has no business yet, so let’s set one up.',
   later: 'Later',
   benefits: {
@@ -18,7 +18,7 @@ export const account = {
   },
   code: {
     title: 'Check your email',
-    message: 'We sent a 6-digit code to {{email}}',
+    message: 'We sent a 6-digit code to\n{{email}}',
     label: 'Code',
     hint: 'It works for 10 minutes. If it has not arrived, look in spam.',
     resend: 'Send a new code',
@@ -58,12 +58,12 @@ export const account = {
     title: 'This phone holds another account’s data',
     message:
       'It belongs to {{email}}, and is never sent to a different account. To continue, erase it from this phone.',
-    unsent: 'Erasing loses them. To keep them, cancel and sign in as {{email}} first.',
+    unsent: 'Erasing loses what was not sent. To keep it, cancel and sign in as {{email}} first.',
     allSent: 'Everything on this phone was already sent to {{email}}.',
     erase: 'Erase it and continue',
   },
   download: {
-    title: 'Bringing your business',
+    title: 'Downloading your business',
     message: 'This usually takes a few seconds.',
     progress_one: '{{count}} entry so far',
     progress_other: '{{count}} entries so far',
@@ -96,7 +96,7 @@ export const account = {
   },
   signedOut: {
     title: 'Your data is only on this phone',
-    message: 'Sign in with your email to keep a free cloud copy.',
+    message: 'Sign in to keep a free cloud copy.',
   },
   lastSync: 'Last synced {{date}} at {{time}}',
   lastSyncToday: 'Last synced today at {{time}}',
@@ -124,7 +124,7 @@ export const account = {
     current: 'Current',
     deleted: 'Deleted',
     kept: 'Not deleted',
-    otherDetails: 'The names and figures are the same in both.',
+    otherDetails: 'The two versions differ only in details that are not shown here.',
     restore: 'Restore',
     restored: 'Edit restored',
     keepCurrent: 'Keep current',
@@ -225,7 +225,7 @@ export const account = {
     cloud: 'Your cloud copy is deleted, with every cost, price and month',
     phone: 'All data on this phone is erased',
     otherDevices: 'Your other devices stop syncing, and ask whether to erase their copy',
-    subscriptionTitle: 'A subscription is not cancelled',
+    subscriptionTitle: 'This does not cancel a subscription',
     subscription:
       'If you have one, cancel it in the App Store or Google Play, or the store keeps charging you.',
     offline: 'Deleting the account needs a connection.',

@@ -46,7 +46,7 @@ function DownloadProgress() {
   return (
     <Screen footer={cancelButton}>
       <EmptyState
-        icon="cloud-alert"
+        icon="cloud-alert-outline"
         tone="warning"
         title={t('download.interruptedTitle')}
         message={t(status === 'signInRequired' ? 'download.sessionEnded' : reason)}
@@ -65,7 +65,7 @@ function RemovalProgress() {
     <Screen>
       {isInterrupted ? (
         <EmptyState
-          icon="cloud-alert"
+          icon="cloud-alert-outline"
           tone="warning"
           title={t(isDeleting ? 'deletion.interruptedTitle' : 'erasing.interruptedTitle')}
           message={t(isDeleting ? 'deletion.interrupted' : 'errors.storage')}

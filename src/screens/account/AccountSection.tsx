@@ -24,7 +24,7 @@ function useSignOut(): () => Promise<void> {
     const phoneCopy = await choose({
       title: count > 0 ? t('unsent', { count }) : t('signOut.title'),
       message: t(count > 0 ? 'signOut.unsentMessage' : 'signOut.message'),
-      icon: count > 0 ? 'cloud-alert' : 'logout',
+      icon: count > 0 ? 'cloud-alert-outline' : 'logout',
       tone: count > 0 ? 'warning' : 'primary',
       actions: [
         { value: 'keep', label: t('signOut.keep') },

@@ -71,7 +71,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
 
   function finishSignIn() {
     const isNewAccount = recordStore.getState().records === null && !syncStore.getState().isDownloading;
-    showToast({ message: isNewAccount ? t('signedInToEmpty') : t('signedIn', { email }) });
+    showToast({ message: t(isNewAccount ? 'signedInToEmpty' : 'signedIn') });
     // Replacing the phone's data has closed this screen already.
     if (navigation.isFocused()) navigation.goBack();
   }

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { useFormat } from '@/i18n/FormatProvider';
 import { useText } from '@/i18n/LocaleProvider';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useStores } from '@/stores/StoresProvider';
 import type { ConflictedRecord, RejectedRecord } from '@/sync/syncIssues';
 
@@ -20,12 +21,37 @@ const REJECTION_REASONS: Partial<Record<string, 'limit' | 'tooLarge' | 'unknownT
   clock_skew: 'clock',
 };
 
+/** The function that opens the editor in which `record` can be corrected, if it has one. */
+function useEditorLink({ type, id, payload, isDeleted }: RejectedRecord): (() => void) | undefined {
+  const navigation = useAppNavigation();
+  const links: Partial<Record<string, () => void>> = {
+    business: () => navigation.navigate('BusinessEditor'),
+    material: () => navigation.navigate('MaterialEditor', { materialId: id }),
+    item: () => navigation.navigate('ItemEditor', { itemId: id }),
+    component: () => navigation.navigate('ItemEditor', { itemId: String(payload.itemId) }),
+    channel: () => navigation.navigate('ChannelEditor', { channelId: id }),
+    channelPrice: () => navigation.navigate('PriceMatrix'),
+    salesEstimate: () => navigation.navigate('ExpectedSales'),
+    fixedCost: () => navigation.navigate('FixedCostEditor', { fixedCostId: id }),
+  };
+  return isDeleted ? undefined : links[type];
+}
+
 export function RejectedRecordCard({ record }: { record: RejectedRecord }) {
   const t = useText('account');
   const { icon, title, typeName } = useRecordDescriber().describeRecord(record);
+  const openEditor = useEditorLink(record);
   return (
     <Card className="gap-2">
-      <Row icon={icon} tone="loss" title={title} subtitle={typeName} className="min-h-0 p-0" />
+      <Row
+        icon={icon}
+        tone="loss"
+        title={title}
+        subtitle={typeName}
+        hasChevron
+        onPress={openEditor}
+        className="min-h-11 p-0"
+      />
       <Text variant="caption" color="loss">
         {t(`rejected.${REJECTION_REASONS[record.rejectionCode] ?? 'invalid'}`)}
       </Text>

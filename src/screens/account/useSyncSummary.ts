@@ -10,7 +10,7 @@ const APPEARANCES: Record<SyncStatus, { icon: IconName; tone: Tone }> = {
   signedOut: { icon: 'cloud-off-outline', tone: 'secondary' },
   signInRequired: { icon: 'cloud-lock-outline', tone: 'warning' },
   offline: { icon: 'cloud-off-outline', tone: 'warning' },
-  failed: { icon: 'cloud-alert', tone: 'warning' },
+  failed: { icon: 'cloud-alert-outline', tone: 'warning' },
   syncing: { icon: 'cloud-sync-outline', tone: 'primary' },
   pending: { icon: 'cloud-upload-outline', tone: 'primary' },
   synced: { icon: 'cloud-check-outline', tone: 'primary' },
