@@ -1,4 +1,10 @@
-import axios, { type AxiosAdapter, type AxiosResponse, isAxiosError, isCancel } from 'axios';
+import axios, {
+  type AxiosAdapter,
+  type AxiosProgressEvent,
+  type AxiosResponse,
+  isAxiosError,
+  isCancel,
+} from 'axios';
 import { z } from 'zod';
 
 import { ApiError, createTransportError } from './apiError';
@@ -13,6 +19,7 @@ export interface ApiRequest {
   headers?: Record<string, string>;
   timeoutMs?: number;
   signal?: AbortSignal;
+  onUploadProgress?: (event: AxiosProgressEvent) => void;
   /** Replaces the session's token; null sends none. A 401 then leaves the session alone. */
   token?: string | null;
 }
@@ -69,6 +76,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
         headers: { ...apiRequest.headers, ...(token && { Authorization: `Bearer ${token}` }) },
         timeout: apiRequest.timeoutMs ?? DEFAULT_TIMEOUT_MS,
         signal: apiRequest.signal,
+        onUploadProgress: apiRequest.onUploadProgress,
       })
       .catch((error: unknown) => Promise.reject(toTransportError(error)));
 

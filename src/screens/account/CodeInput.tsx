@@ -10,7 +10,7 @@ import { useDirection } from '@/i18n/LocaleProvider';
 import { CODE_LENGTH, parseCode } from './signInInput';
 
 // The real input covers the boxes, so that paste and autofill work. iOS ignores touches below 0.01 opacity.
-const INPUT_STYLE = [StyleSheet.absoluteFill, { opacity: 0.02 }];
+const INPUT_STYLE = [StyleSheet.absoluteFill, { opacity: 0.02, color: 'transparent' }];
 
 interface CodeInputProps {
   label: string;

@@ -28,7 +28,7 @@ function SummaryCard({ icon, label, summary }: { icon: IconName; label: string; 
     { name: t('choice.months'), count: summary.monthCount },
   ];
   return (
-    <Card className="min-w-36 flex-1 gap-1 p-3">
+    <Card className="min-w-32 flex-1 gap-1 p-3">
       <View className="flex-row items-center gap-1.5">
         <Icon name={icon} size={18} color="primary" />
         <Text variant="caption" weight="semibold" color="primary" className="shrink">
@@ -40,7 +40,7 @@ function SummaryCard({ icon, label, summary }: { icon: IconName; label: string; 
       </Text>
       <Divider className="my-1" />
       {counts.map(({ name, count }) => (
-        <View key={name} accessible className="flex-row items-center justify-between gap-2">
+        <View key={name} accessible className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="caption" color="secondary" className="shrink">
             {name}
           </Text>

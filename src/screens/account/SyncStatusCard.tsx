@@ -38,6 +38,11 @@ export function SyncStatusCard() {
         <Text color="secondary" align="center">
           {getExplanation()}
         </Text>
+        {lastSyncText !== undefined && (
+          <Text variant="caption" color="secondary" align="center">
+            {lastSyncText}
+          </Text>
+        )}
         {status === 'signInRequired' ? (
           <Button
             label={t('signIn')}
@@ -58,7 +63,7 @@ export function SyncStatusCard() {
       </Card>
       {email !== null && (
         <RowGroup>
-          <Row icon="account-outline" title={format.isolate(email)} subtitle={lastSyncText} />
+          <Row icon="account-outline" title={t('section')} subtitle={format.isolate(email)} />
         </RowGroup>
       )}
     </>
