@@ -12,6 +12,8 @@ from maksab.errors import ApiError, list_field_errors
 Model = TypeVar("Model", bound=BaseModel)
 
 DEFAULT_MAX_BODY_BYTES = 64 * 1024
+# A parsed value takes about 25 times the bytes of "{},". A month's snapshot of 1,000 items has about 30,000 values.
+MAX_JSON_VALUES = 200_000
 
 
 def validate_input(model: type[Model], value: object) -> Model:
@@ -28,6 +30,9 @@ def read_json_body(max_bytes: int = DEFAULT_MAX_BODY_BYTES) -> object:
     body = request.get_data(cache=False)
     if len(body) > max_bytes:
         raise RequestEntityTooLarge
+    # Every nested value follows one of these bytes. Those inside strings are counted too.
+    if sum(map(body.count, b",[{")) > MAX_JSON_VALUES:
+        raise RequestEntityTooLarge(f"The body has more than {MAX_JSON_VALUES} JSON values.")
     try:
         # Unlike faster parsers, json accepts a lone surrogate, so validation can refuse only the value that has it.
         return json.loads(body)

@@ -22,7 +22,7 @@ class StrictModel(BaseModel):
 
     @classmethod
     def __pydantic_init_subclass__(cls, **options: object) -> None:
-        """Stop each list at its first invalid element. The errors of a 4 MB list would take gigabytes to collect."""
+        """Stop each list at its first invalid element. The errors of a long list take hundreds of MB to collect."""
         list_fields = [field for field in cls.model_fields.values() if get_origin(field.annotation) is list]
         for field in list_fields:
             field.metadata.append(FailFast())

@@ -50,6 +50,18 @@ def test_push_of_1001_records_is_a_413(device):
     assert get_error(response) == (413, "payload_too_large")
 
 
+def test_body_of_too_many_values_is_a_413(device):
+    response = device.request("PUT", "/sync", json={"records": [build_material(payload=[0] * 200_000)]})
+
+    assert get_error(response) == (413, "payload_too_large")
+
+
+def test_full_push_of_names_made_of_commas_is_accepted(device):
+    results = device.push(*(build_material(f"material-{index}", "," * 120) for index in range(1000)))
+
+    assert {result["status"] for result in results} == {"accepted"}
+
+
 def test_oversized_sign_in_body_is_a_413(client):
     assert get_error(client.post("/auth/verify", data=b" " * 100_000)) == (413, "payload_too_large")
 

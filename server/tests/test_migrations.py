@@ -70,3 +70,9 @@ def test_stored_subscription_and_usage_are_kept(stored_device):
 
     assert (page["entitlement"]["tier"], page["entitlement"]["expiresAt"]) == ("pro", "2027-01-15T09:00:00.000Z")
     assert page["usage"] == {"date": "2026-01-15", "questions": 3, "scans": 1}
+
+
+def test_stored_scan_returns_its_rows(stored_device):
+    response = stored_device.request("POST", "/ai/scan", json={"id": EXPECTED["scanId"], "docType": "menu"})
+
+    assert response.json["rows"] == EXPECTED["scanRows"]
