@@ -1,0 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+
+/** Follows `value` only while the screen is focused, so that a hidden screen recalculates nothing. */
+export function useFocusedValue<Value extends object | string>(value: Value): Value {
+  const isFocused = useIsFocused();
+  const [focusedValue, setFocusedValue] = useState(value);
+  if (isFocused && focusedValue !== value) setFocusedValue(value);
+  return isFocused ? value : focusedValue;
+}
