@@ -15,3 +15,9 @@ export async function fill(label: string | RegExp, text: string): Promise<void> 
   await act(async () => void fireEvent.changeText(input, text));
   await act(async () => void fireEvent(input, 'blur'));
 }
+
+/** Flips the last switch with this label. */
+export async function toggle(label: string | RegExp): Promise<void> {
+  const control = (await screen.findAllByRole('switch', { name: label })).at(-1);
+  await act(async () => void fireEvent(control, 'valueChange', !control.props.value));
+}
