@@ -46,7 +46,7 @@ test('paywall, purchase outcomes and trial', async ({ app }) => {
     await captureAt(app, `billing:outcomes.${purchaseStatus}.title`, `purchase-${purchaseStatus}`);
     await app.press(app.t('ok'));
   }
-  await captureAt(app, 'billing:links.privacy', 'paywall-2-terms');
+  await captureAt(app, 'billing:paywall.privacy', 'paywall-2-terms');
 
   await updateFakeStore(app, { purchaseStatus: 'purchased' });
   await updateFakeNotifications(app, { acceptsPrompt: false });
@@ -81,6 +81,6 @@ test('locked screens and limits', async ({ app }) => {
 
   await app.openTab('Costing');
   await app.press(app.t('terms.channels'));
-  await app.press(app.t('channels:add'));
+  await app.press(app.t('channels:list.add'));
   await captureAt(app, 'billing:topics.addChannels.title', 'paywall-3-limit-without-trial');
 });

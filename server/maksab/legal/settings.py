@@ -1,5 +1,9 @@
+from pydantic import Field
 from pydantic_settings import BaseSettings
 
 
 class LegalSettings(BaseSettings):
-    """Settings of the privacy and terms pages."""
+    """Who runs this deployment, as the privacy and terms pages name them."""
+
+    operator_name: str = Field(min_length=1)
+    operator_email: str = Field(pattern=r"^[^@\s]+@[^@\s]+$")

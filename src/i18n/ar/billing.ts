@@ -98,6 +98,8 @@ export const billing = {
     signIn: 'سجّل الدخول لتشترك',
     signInToCheck: 'لديك برو؟ سجّل الدخول',
     restore: 'استعادة الاشتراك',
+    terms: 'الشروط',
+    privacy: 'الخصوصية',
     renewalTerms:
       'يُخصم السعر المعروض من حسابك في المتجر، ويتجدد الاشتراك تلقائيًا كل فترة. لإيقافه ألغِه من المتجر قبل نهاية الفترة أو التجربة المجانية بيوم على الأقل. لا يُحذف شيء من بياناتك عند انتهائه.',
     continueFree: 'تابع بالباقة المجانية',
@@ -150,9 +152,9 @@ export const billing = {
   settings: {
     section: 'الاشتراك',
     free: 'الباقة المجانية',
-    freeLimits: '{{itemLimit}} أصناف وقناتا بيع والشهر الحالي',
-    freeLimits_home: '{{itemLimit}} منتجات وطريقتا بيع والشهر الحالي',
-    freeLimits_service: '{{itemLimit}} خدمات وفئتان والشهر الحالي',
+    freeLimits: '{{itemLimit}} أصناف وقناتا بيع',
+    freeLimits_home: '{{itemLimit}} منتجات وطريقتا بيع',
+    freeLimits_service: '{{itemLimit}} خدمات وفئتان',
     ended: 'انتهى برو في {{date}}، وكل ما أدخلته محفوظ.',
     plan: { monthly: 'مكسب برو، شهري', yearly: 'مكسب برو، سنوي' },
     trialEnds: 'تنتهي التجربة المجانية في {{date}}',

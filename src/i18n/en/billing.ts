@@ -95,7 +95,9 @@ export const billing = {
     subscribe: 'Subscribe',
     signIn: 'Sign in to subscribe',
     signInToCheck: 'Already have Pro? Sign in',
-    restore: 'Restore a purchase',
+    restore: 'Restore',
+    terms: 'Terms',
+    privacy: 'Privacy',
     renewalTerms:
       'Your store account is charged the price shown, and the subscription renews by itself each period. To stop it, cancel in the store at least a day before the period or the free trial ends. Nothing you entered is deleted when it ends.',
     continueFree: 'Continue on the free plan',
@@ -118,8 +120,7 @@ export const billing = {
   outcomes: {
     pending: {
       title: 'Waiting for the store',
-      message:
-        'The purchase needs an approval or a payment first. Once that is done, choose “Restore a purchase” here.',
+      message: 'The purchase needs an approval or a payment first. Once that is done, choose “Restore” here.',
     },
     failed: {
       title: 'The store could not finish',
@@ -145,16 +146,15 @@ export const billing = {
     },
     invalidEvidence: {
       title: 'The store did not confirm the purchase',
-      message:
-        'Your plan has not changed. If you were charged, try “Restore a purchase” or ask the store for a refund.',
+      message: 'Your plan has not changed. If you were charged, try “Restore” or ask the store for a refund.',
     },
   },
   settings: {
     section: 'Subscription',
     free: 'Free plan',
-    freeLimits: '{{itemLimit}} items, two channels and this month',
-    freeLimits_home: '{{itemLimit}} products, two channels and this month',
-    freeLimits_service: '{{itemLimit}} services, two categories and this month',
+    freeLimits: '{{itemLimit}} items and two channels',
+    freeLimits_home: '{{itemLimit}} products and two channels',
+    freeLimits_service: '{{itemLimit}} services and two categories',
     ended: 'Pro ended on {{date}}. Everything you entered is still here.',
     plan: { monthly: 'Maksab Pro, monthly', yearly: 'Maksab Pro, yearly' },
     trialEnds: 'Free trial ends on {{date}}',

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Divider } from '@/components/ui/Card';
 import { LoadingState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
@@ -77,6 +78,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
     const purchaseLabel = t(plan.trialDayCount === null ? 'paywall.subscribe' : 'paywall.startTrial');
     return (
       <>
+        <Divider className="-mx-4 -mt-2" />
         <Text weight="semibold" align="center">
           {plan.trialDayCount === null
             ? t('plans.noTrial', { billed })
@@ -138,7 +140,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
           </Text>
         </>
       )}
-      <View className="-mt-2 flex-row flex-wrap justify-center">
+      <View className="-mt-2 flex-row flex-wrap justify-center gap-x-3">
         {(status === 'available' || status === 'failed') && (
           <Button
             variant="plain"
@@ -148,8 +150,8 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
             onPress={() => void runAction('restore', subscription.restore)}
           />
         )}
-        <Button variant="plain" label={t('links.terms')} onPress={pages.openTerms} />
-        <Button variant="plain" label={t('links.privacy')} onPress={pages.openPrivacyPolicy} />
+        <Button variant="plain" label={t('paywall.terms')} onPress={pages.openTerms} />
+        <Button variant="plain" label={t('paywall.privacy')} onPress={pages.openPrivacyPolicy} />
       </View>
     </Screen>
   );
