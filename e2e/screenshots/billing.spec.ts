@@ -79,6 +79,16 @@ test('locked screens and limits', async ({ app }) => {
     else await app.press(app.t('back'));
   }
 
+  await app.openTab('Decisions');
+  await app.press(app.t('decisions:sections.demand'));
+  await captureAt(app, 'billing:topics.quadrants.title', 'locked-demand');
+  await app.openTab('Months');
+  await captureAt(app, 'billing:topics.trend.title', 'locked-trend');
+  await app.getByRole('button', /2027/).click();
+  await captureScreen(app, 'locked-month-picker');
+  await app.getByRole('radio', /2026/).click();
+  await captureAt(app, 'billing:topics.month.title', 'locked-month');
+
   await app.openTab('Costing');
   await app.press(app.t('terms.channels'));
   await app.press(app.t('channels:list.add'));

@@ -9,7 +9,10 @@ from maksab.billing.verifier import InvalidEvidenceError, PurchaseVerifier, Veri
 from maksab.schemas import ApiModel
 
 # Config fields that the dev server and the tests set unless the environment does.
-BILLING_SETTINGS: Mapping[str, object] = {"operator_name": "Maksab (development)", "operator_email": "support@example.test"}
+BILLING_SETTINGS: Mapping[str, object] = {
+    "operator_name": "Maksab (development)",
+    "operator_email": "support@example.test",
+}
 
 
 class FakePurchase(ApiModel):

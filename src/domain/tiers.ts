@@ -6,8 +6,6 @@ export type Tier = 'free' | 'pro';
 
 export const FREE_ITEM_LIMIT = 10;
 export const FREE_CHANNEL_LIMIT = 2;
-/** The paid tier's daily allowance of questions, and of scans. */
-export const DAILY_AI_LIMIT = 10;
 
 /** `suggestions` stands for every suggestion after the top one. */
 export type PaidFeature =

@@ -223,7 +223,8 @@ describe('the trial reminder', () => {
     const { subscription, notifications, device } = await createSubscribedPhone();
     await subscription.trialReminder.schedule(REMINDER);
 
-    await device.session.deleteAccount();
+    await device.session.requestDeletion();
+    await device.session.resume();
 
     expect((await notifications.read()).scheduled).toEqual([]);
   });

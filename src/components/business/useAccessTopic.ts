@@ -1,5 +1,6 @@
 import type { IconName } from '@/components/ui/Icon';
-import { type AccessRequest, DAILY_AI_LIMIT, FREE_ITEM_LIMIT } from '@/domain/tiers';
+import { DAILY_QUOTA } from '@/domain/assistant/quota';
+import { type AccessRequest, FREE_ITEM_LIMIT } from '@/domain/tiers';
 import { useText } from '@/i18n/LocaleProvider';
 
 const TOPIC_ICONS = {
@@ -31,6 +32,6 @@ export function useAccessTopic(request: AccessRequest | undefined): AccessTopic 
   return {
     icon: TOPIC_ICONS[topic],
     title: t(`topics.${topic}.title`),
-    message: t(`topics.${topic}.message`, { itemLimit: FREE_ITEM_LIMIT, aiLimit: DAILY_AI_LIMIT }),
+    message: t(`topics.${topic}.message`, { itemLimit: FREE_ITEM_LIMIT, aiLimit: DAILY_QUOTA }),
   };
 }

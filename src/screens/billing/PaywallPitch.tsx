@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { useAccessTopic } from '@/components/business/useAccessTopic';
 import { Icon, IconCircle } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { type AccessRequest, DAILY_AI_LIMIT } from '@/domain/tiers';
+import { DAILY_QUOTA } from '@/domain/assistant/quota';
+import { type AccessRequest } from '@/domain/tiers';
 import { useText } from '@/i18n/LocaleProvider';
 
 const BENEFITS = [
@@ -38,7 +39,7 @@ export function PaywallPitch({ request }: { request: AccessRequest | undefined }
         {BENEFITS.map((benefit) => (
           <View key={benefit.name} className="flex-row items-center gap-3">
             <IconCircle name={benefit.icon} size={32} />
-            <Text className="flex-1">{t(`benefits.${benefit.name}`, { aiLimit: DAILY_AI_LIMIT })}</Text>
+            <Text className="flex-1">{t(`benefits.${benefit.name}`, { aiLimit: DAILY_QUOTA })}</Text>
           </View>
         ))}
       </View>
