@@ -11,6 +11,7 @@ import { SERIES_COLORS } from '@/theme/tokens';
 
 import { ChartFrame, type Plot } from './ChartFrame';
 import { ChartLabel } from './ChartLabel';
+import { AREA_SHAPE, DOT_SHAPE, LINE_SHAPE } from './chartShapes';
 
 const HEIGHT = 210;
 const PADDING = { top: 24, bottom: 24, left: 6, right: 6 };
@@ -44,6 +45,7 @@ export function BreakEvenChart({ breakEven }: { breakEven: BreakEven }) {
     <>
       <VictoryArea
         {...seriesProps}
+        dataComponent={AREA_SHAPE}
         data={[start, crossing]}
         y="costs"
         y0="sales"
@@ -51,6 +53,7 @@ export function BreakEvenChart({ breakEven }: { breakEven: BreakEven }) {
       />
       <VictoryArea
         {...seriesProps}
+        dataComponent={AREA_SHAPE}
         data={[crossing, end]}
         y="sales"
         y0="costs"
@@ -78,6 +81,7 @@ export function BreakEvenChart({ breakEven }: { breakEven: BreakEven }) {
         <VictoryLine
           key={key}
           {...seriesProps}
+          dataComponent={LINE_SHAPE}
           data={[start, end]}
           y={key}
           style={{ data: { stroke: color, strokeWidth: 2.5, strokeLinecap: 'round' } }}
@@ -85,6 +89,7 @@ export function BreakEvenChart({ breakEven }: { breakEven: BreakEven }) {
       ))}
       <VictoryScatter
         {...seriesProps}
+        dataComponent={DOT_SHAPE}
         data={[crossing]}
         y="sales"
         size={6}

@@ -8,6 +8,7 @@ import { useTheme } from '@/theme/ThemeProvider';
 
 import { ChartFrame, type Plot } from './ChartFrame';
 import { ChartLabel } from './ChartLabel';
+import { AREA_SHAPE, DOT_SHAPE, LINE_SHAPE } from './chartShapes';
 
 const HEIGHT = 170;
 const LABEL_WIDTH = 84;
@@ -39,17 +40,20 @@ export function PriceHistoryChart({ changes }: { changes: readonly PriceChange[]
     <>
       <VictoryArea
         {...seriesProps}
+        dataComponent={AREA_SHAPE}
         data={data}
         y0={() => floor}
         style={{ data: { fill: colors['primary-tint'] } }}
       />
       <VictoryLine
         {...seriesProps}
+        dataComponent={LINE_SHAPE}
         data={data}
         style={{ data: { stroke: colors.primary, strokeWidth: 2.5 } }}
       />
       <VictoryScatter
         {...seriesProps}
+        dataComponent={DOT_SHAPE}
         data={data}
         size={5}
         style={{ data: { fill: colors.primary, stroke: colors.card, strokeWidth: 2 } }}

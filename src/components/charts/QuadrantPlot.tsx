@@ -6,6 +6,7 @@ import { useTheme } from '@/theme/ThemeProvider';
 
 import { ChartFrame, type ChartDomain, type Plot } from './ChartFrame';
 import { ChartLabel } from './ChartLabel';
+import { DOT_SHAPE } from './chartShapes';
 import { createRankScale, positionLabels } from './quadrantLayout';
 
 const DOMAIN: ChartDomain = { x: [0, 1], y: [0, 1] };
@@ -17,7 +18,7 @@ interface QuadrantPlotProps {
   entries: readonly QuadrantEntry[];
   tone: Tone;
   height: number;
-  /** The entries past this count are small dots without a name. */
+  /** The entries past this count, and those whose name does not fit, are small dots. */
   maxLabelCount: number;
   accessibilityLabel: string;
 }
@@ -34,41 +35,45 @@ export function QuadrantPlot({
   const scaleUnits = createRankScale(entries.map((entry) => entry.expectedUnits.toNumber()));
   const scaleProfit = createRankScale(entries.map((entry) => entry.averageProfit.toNumber()));
   const points = entries.map(({ summary, expectedUnits, averageProfit }) => ({
+    id: summary.item.id,
     text: summary.item.name,
     x: scaleUnits(expectedUnits.toNumber()),
     y: scaleProfit(averageProfit.toNumber()),
   }));
-  const namedPoints = points.slice(0, maxLabelCount);
-  const otherPoints = points.slice(maxLabelCount);
 
-  const renderSeries = ({ seriesProps }: Plot) => (
-    <>
-      {otherPoints.length > 0 && (
-        <VictoryScatter
-          {...seriesProps}
-          data={otherPoints}
-          size={2.5}
-          style={{ data: { fill: colors[tone], opacity: 0.4 } }}
-        />
-      )}
-      {namedPoints.length > 0 && (
-        <VictoryScatter
-          {...seriesProps}
-          data={namedPoints}
-          size={5}
-          style={{ data: { fill: colors[tone], stroke: colors.card, strokeWidth: 1.5 } }}
-        />
-      )}
-    </>
-  );
+  function listLabels({ width, scaleX, scaleY }: Plot) {
+    const requests = points
+      .slice(0, maxLabelCount)
+      .map((point) => ({ ...point, x: scaleX(point.x), y: scaleY(point.y) }));
+    return positionLabels(requests, { x: 0, y: 0, width, height });
+  }
 
-  const renderLabels = ({ width, scaleX, scaleY }: Plot) =>
-    positionLabels(
-      namedPoints.map(({ text, x, y }) => ({ text, x: scaleX(x), y: scaleY(y) })),
-      { x: 0, y: 0, width, height },
-    ).map(({ text, anchor, box }, index) => (
+  function renderSeries(plot: Plot) {
+    const labelledIds = new Set(listLabels(plot).map((label) => label.id));
+    const series = [
+      { data: points.filter(({ id }) => !labelledIds.has(id)), size: 2.5, style: { opacity: 0.45 } },
+      {
+        data: points.filter(({ id }) => labelledIds.has(id)),
+        size: 5,
+        style: { stroke: colors.card, strokeWidth: 1.5 },
+      },
+    ];
+    return series.map(({ data, size, style }) => (
+      <VictoryScatter
+        key={size}
+        {...plot.seriesProps}
+        dataComponent={DOT_SHAPE}
+        data={data}
+        size={size}
+        style={{ data: { fill: colors[tone], ...style } }}
+      />
+    ));
+  }
+
+  const renderLabels = (plot: Plot) =>
+    listLabels(plot).map(({ id, text, anchor, box }) => (
       <ChartLabel
-        key={index}
+        key={id}
         text={text}
         anchor={anchor}
         x={box.x + box.width * ANCHOR_SHARES[anchor]}

@@ -6,6 +6,7 @@ export interface Box {
 }
 
 export interface LabelRequest {
+  id: string;
   text: string;
   /** The centre of the dot that the label names. */
   x: number;

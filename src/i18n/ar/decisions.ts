@@ -31,8 +31,9 @@ export const decisions = {
   price: {
     title: 'ارفع سعر {{item}} · {{channel}}',
     summary: '{{channel}}: من {{oldPrice}} إلى {{newPrice}}',
-    step: 'خطوة نحو {{target}}، ليصل الهامش إلى {{margin}}',
-    reached: 'يصل بهامش الربح إلى {{margin}}',
+    step: 'خطوة نحو {{target}}، لتبلغ هامشك المعتاد {{margin}}',
+    reached: 'تبلغ به هامشك المعتاد {{margin}}',
+    coversCost: 'أقل سعر يغطي التكلفة',
     assumption: 'بافتراض بقاء مبيعاتك عند {{units}} شهريًا. وتبقى الزيادة مجدية ولو نقصت حتى {{percent}}.',
     endsLoss:
       'يتغير ربح البيعة من {{oldProfit}} إلى {{newProfit}}، بافتراض بقاء مبيعاتك عند {{units}} شهريًا.',
@@ -82,7 +83,7 @@ export const decisions = {
     chartDescription: '{{title}} {{names}}',
     itemFigures: 'العدد {{units}} · {{amount}} للواحدة',
     sortBy: 'الترتيب',
-    sort: { monthlyProfit: 'الربح الشهري', units: 'الأكثر مبيعًا', profit: 'ربح الواحدة', name: 'الاسم' },
+    sort: { monthlyProfit: 'ربح الشهر', units: 'العدد', profit: 'ربح الواحدة', name: 'الاسم' },
     keep: { name: 'حافظ عليها', advice: 'مطلوبة ومربحة. حافظ على جودتها وتوفّرها.' },
     promote: { name: 'روّج لها', advice: 'مربحة وطلبها قليل. أبرزها لزبائنك أو أدخلها في عرض.' },
     reprice: { name: 'أعد تسعيرها', advice: 'مطلوبة وربحها قليل. ارفع سعرها أو خفّض تكلفتها.' },

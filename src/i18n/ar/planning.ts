@@ -95,7 +95,7 @@ export const planning = {
     unitProfit: 'ربح الوحدة',
     unitProfit_service: 'ربح الخدمة',
     lossFrom: 'الخسارة عند {{percent}}',
-    alreadyLoss: 'خسارة حاليًا',
+
     incompleteCost: 'تكلفة ناقصة',
     today: 'حاليًا {{amount}}',
   },

@@ -83,7 +83,7 @@ export const planning = {
     allMaterials_service: 'All supplies',
     scopeTitle: 'Which prices rise?',
     scopeHint: 'Choose which prices rise',
-    zeroNet: 'The month stays in profit up to a rise of {{percent}}',
+    zeroNet: 'The month stays in profit up to {{percent}}',
     noNewLosses: 'Nothing turns to a loss at this rise.',
     newLosses: 'Turn to a loss ({{total}})',
     existingLosses: 'Already at a loss ({{total}})',
@@ -91,7 +91,7 @@ export const planning = {
     unitProfit: 'Profit per unit',
     unitProfit_service: 'Profit per job',
     lossFrom: 'Loses from {{percent}}',
-    alreadyLoss: 'Loses today',
+
     incompleteCost: 'Incomplete cost',
     today: 'today {{amount}}',
   },

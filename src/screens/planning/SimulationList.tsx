@@ -2,10 +2,10 @@ import type Big from 'big.js';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { GroupedList } from '@/components/business/GroupedList';
 import { MoneyText } from '@/components/business/MoneyText';
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
-import { SectionLabel } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { Cell } from '@/domain/costing';
@@ -13,8 +13,6 @@ import type { CellExposure, SimulatedLoss, SimulationStep } from '@/domain/plann
 import { useFormat } from '@/i18n/FormatProvider';
 import { useText } from '@/i18n/LocaleProvider';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-
-import { GroupedList } from './GroupedList';
 
 interface ExposureRowProps {
   cell: Cell;
@@ -28,9 +26,7 @@ const ExposureRow = memo(function ExposureRow({ cell, lossRisePct, simulatedProf
   const t = useText('planning');
   const format = useFormat();
   const { navigate } = useAppNavigation();
-  const threshold = cell.isLoss
-    ? t('simulation.alreadyLoss')
-    : t('simulation.lossFrom', { percent: format.percent(lossRisePct ?? 0) });
+
   return (
     <Row
       title={cell.item.name}
@@ -39,7 +35,12 @@ const ExposureRow = memo(function ExposureRow({ cell, lossRisePct, simulatedProf
           <Text variant="caption" color="secondary" className="shrink">
             {cell.channel.name}
           </Text>
-          <Badge label={threshold} tone={simulatedProfit && !cell.isLoss ? 'loss' : 'secondary'} />
+          {!cell.isLoss && (
+            <Badge
+              label={t('simulation.lossFrom', { percent: format.percent(lossRisePct ?? 0) })}
+              tone={simulatedProfit ? 'loss' : 'secondary'}
+            />
+          )}
           {cell.isIncomplete && (
             <Badge label={t('simulation.incompleteCost')} tone="loss" icon="alert-outline" />
           )}
@@ -81,22 +82,17 @@ export const SimulationList = memo(function SimulationList({ step, header }: Sim
   return (
     <GroupedList<SimulatedLoss | CellExposure>
       groups={groups.map(({ key, rows }) => ({
-        key,
-        rows,
-        heading: (
-          <SectionLabel
-            title={t(`simulation.${key}`, { total: rows.length })}
-            detail={t('simulation.unitProfit')}
-          />
-        ),
+        title: t(`simulation.${key}`, { total: rows.length }),
+        detail: t('simulation.unitProfit'),
+        values: rows,
       }))}
-      getRowKey={(row) => row.cell.id}
+      getKey={(row) => row.cell.id}
       renderRow={renderRow}
       header={
-        <>
+        <View className="gap-3 pb-4">
           {header}
           {newLossCount === 0 && <Banner tone="profit" message={t('simulation.noNewLosses')} />}
-        </>
+        </View>
       }
     />
   );

@@ -1,16 +1,17 @@
 import { useCallback, useEffect, useMemo } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { GroupedList } from '@/components/business/GroupedList';
 import { MoneyLine } from '@/components/business/MoneyLine';
 import { useWriteGuard } from '@/components/business/useSave';
 import { Banner } from '@/components/ui/Banner';
-import { Card, SectionLabel } from '@/components/ui/Card';
+import { Card } from '@/components/ui/Card';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { isZero } from '@/domain/decimal';
 import { calculateBuyingList } from '@/domain/planning';
 import { useFormat } from '@/i18n/FormatProvider';
 import { useText } from '@/i18n/LocaleProvider';
-import { GroupedList } from '@/screens/planning/GroupedList';
 import { findMissingInput, MissingInputState } from '@/screens/planning/MissingInputState';
 import { listCheckedMaterialIds, toggleLine } from '@/stores/buyingListStore';
 import { useStores } from '@/stores/StoresProvider';
@@ -50,21 +51,16 @@ export function BuyingListSection({ costing }: SectionProps) {
     );
   }
 
-  const heading = (
-    <SectionLabel
-      title={tCommon('terms.materials')}
-      detail={t('buying.costColumn', { currency: format.currencyLabel })}
-    />
-  );
+  const detail = t('buying.costColumn', { currency: format.currencyLabel });
   return (
     <GroupedList
-      groups={[{ key: 'lines', heading, rows: list.lines }]}
-      getRowKey={(line) => line.material.id}
+      groups={[{ title: tCommon('terms.materials'), detail, values: list.lines }]}
+      getKey={(line) => line.material.id}
       renderRow={(line) => (
         <BuyingLineRow line={line} isChecked={checkedIds.has(line.material.id)} onToggle={toggleMaterial} />
       )}
       header={
-        <>
+        <View className="gap-3 pb-4">
           <BuyingSummary
             list={list}
             uncheckedLines={list.lines.filter((line) => !checkedIds.has(line.material.id))}
@@ -77,10 +73,10 @@ export function BuyingListSection({ costing }: SectionProps) {
               action={{ label: tCommon('retry'), onPress: () => void load() }}
             />
           )}
-        </>
+        </View>
       }
       footer={
-        <>
+        <View className="gap-3 pt-3">
           {!isZero(list.roundingDifference) && (
             <Card>
               <MoneyLine
@@ -92,7 +88,7 @@ export function BuyingListSection({ costing }: SectionProps) {
             </Card>
           )}
           <UncountedInputs list={list} />
-        </>
+        </View>
       }
     />
   );

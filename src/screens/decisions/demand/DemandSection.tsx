@@ -1,12 +1,13 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
+import { GroupedList } from '@/components/business/GroupedList';
 import { getItemIcon } from '@/components/business/itemIcons';
 import { MoneyText } from '@/components/business/MoneyText';
-import { Chips } from '@/components/ui/Chips';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { sortItemSummaries, type ItemSortKey, type ItemSummary } from '@/domain/costing';
 import { ZERO } from '@/domain/decimal';
@@ -14,7 +15,6 @@ import { calculateQuadrants, type Quadrant, type Quadrants } from '@/domain/plan
 import { useFormat } from '@/i18n/FormatProvider';
 import { useLocale, useText } from '@/i18n/LocaleProvider';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { GroupedList } from '@/screens/planning/GroupedList';
 import { IncompleteCostBanner } from '@/screens/planning/IncompleteCostBanner';
 import { findMissingInput, MissingInputState } from '@/screens/planning/MissingInputState';
 
@@ -28,24 +28,6 @@ const SORT_KEYS = ['monthlyProfit', 'units', 'profit', 'name'] as const satisfie
 interface DemandRow {
   summary: ItemSummary;
   quadrant: Quadrant;
-}
-
-function QuadrantAdvice({ quadrant }: { quadrant: Quadrant }) {
-  const t = useText('decisions');
-  const { tone, icon } = QUADRANT_STYLES[quadrant];
-  return (
-    <>
-      <View className="flex-row items-center gap-2">
-        <Icon name={icon} size={18} color={tone} />
-        <Text role="heading" weight="semibold" color={tone} className="flex-1">
-          {t(`demand.${quadrant}.name`)}
-        </Text>
-      </View>
-      <Text variant="caption" color="secondary">
-        {t(`demand.${quadrant}.advice`)}
-      </Text>
-    </>
-  );
 }
 
 function ItemRow({ summary, quadrant }: DemandRow) {
@@ -83,33 +65,38 @@ function DemandList({ quadrants }: { quadrants: Quadrants }) {
   const groups = (zoomedQuadrant ? [zoomedQuadrant] : QUADRANT_ORDER).map((quadrant) => {
     const summaries = entries.filter((entry) => entry.quadrant === quadrant).map((entry) => entry.summary);
     return {
-      key: quadrant,
-      heading: <QuadrantAdvice quadrant={quadrant} />,
-      rows: sortItemSummaries(summaries, sortKey).map((summary) => ({ summary, quadrant })),
+      title: t(`demand.${quadrant}.name`),
+      detail: t(`demand.${quadrant}.advice`),
+      values: sortItemSummaries(summaries, sortKey).map((summary) => ({ summary, quadrant })),
     };
   });
 
   return (
     <GroupedList<DemandRow>
       groups={groups}
-      getRowKey={(row) => row.summary.item.id}
+      getKey={(row) => row.summary.item.id}
       renderRow={(row) => <ItemRow {...row} />}
       header={
-        <>
+        <View className="gap-3 pb-4">
           <QuadrantCard quadrants={quadrants} zoomedQuadrant={zoomedQuadrant} onZoom={setZoomedQuadrant} />
-          <Chips<ItemSortKey>
-            accessibilityLabel={t('demand.sortBy')}
-            options={SORT_KEYS.map((value) => ({ value, label: t(`demand.sort.${value}`) }))}
-            value={sortKey}
-            onChange={setSortKey}
-            isScrollable
-          />
-        </>
+          <View className="flex-row items-center gap-2">
+            <Icon name="sort" color="secondary" />
+            <SegmentedControl<ItemSortKey>
+              accessibilityLabel={t('demand.sortBy')}
+              options={SORT_KEYS.map((value) => ({ value, label: t(`demand.sort.${value}`) }))}
+              value={sortKey}
+              onChange={setSortKey}
+              className="flex-1"
+            />
+          </View>
+        </View>
       }
       footer={
-        incompleteItemCount > 0 && (
-          <IncompleteCostBanner message={t('incompleteLeftOut', { total: incompleteItemCount })} />
-        )
+        <View className="pt-3">
+          {incompleteItemCount > 0 && (
+            <IncompleteCostBanner message={t('incompleteLeftOut', { total: incompleteItemCount })} />
+          )}
+        </View>
       }
     />
   );

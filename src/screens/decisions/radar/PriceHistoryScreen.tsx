@@ -1,12 +1,13 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 
+import { GroupedList } from '@/components/business/GroupedList';
+import { HeadlineFigure } from '@/components/business/HeadlineFigure';
 import { LockedFeature } from '@/components/business/LockedFeature';
-import { MoneyFigure } from '@/components/business/MoneyText';
 import { useTierGate } from '@/components/business/useTierGate';
 import { PriceHistoryChart } from '@/components/charts/PriceHistoryChart';
 import { IconButton } from '@/components/ui/Button';
-import { Card, SectionLabel } from '@/components/ui/Card';
+import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
@@ -26,7 +27,6 @@ import type { Material } from '@/domain/records';
 import { useFormat } from '@/i18n/FormatProvider';
 import { useText } from '@/i18n/LocaleProvider';
 import type { ScreenProps } from '@/navigation/routes';
-import { GroupedList } from '@/screens/planning/GroupedList';
 import { useFocusedValue } from '@/screens/planning/useFocusedValue';
 import { useCosting } from '@/stores/useCosting';
 import { useToday } from '@/stores/useRecords';
@@ -42,11 +42,10 @@ function CurrentPrice({ material, radarEntry }: { material: Material; radarEntry
   const price = calculateDisplayPrice(material);
   if (!price) return null;
   return (
-    <View className="items-center py-1">
-      <Text variant="caption" color="secondary">
-        {t('history.currentPrice', { perUnit: t(`perUnit.${price.unit}`) })}
-      </Text>
-      <MoneyFigure amount={price.amount} className="justify-center" />
+    <HeadlineFigure
+      label={t('history.currentPrice', { perUnit: t(`perUnit.${price.unit}`) })}
+      amount={price.amount}
+    >
       {radarEntry && (
         <>
           <PriceChangeBadge changePct={radarEntry.changePct} className="mb-1 self-center" />
@@ -58,7 +57,7 @@ function CurrentPrice({ material, radarEntry }: { material: Material; radarEntry
           </Text>
         </>
       )}
-    </View>
+    </HeadlineFigure>
   );
 }
 
@@ -90,22 +89,21 @@ function HistoryList({ costing, material, changes }: HistoryListProps) {
     <GroupedList<PriceChange | AffectedItem>
       groups={[
         {
-          key: 'changes',
-          heading: <SectionLabel title={t('history.changes')} />,
-          rows: [...changes].reverse(),
+          title: t('history.changes'),
+          values: [...changes].reverse(),
         },
         {
-          key: 'items',
-          heading: <SectionLabel title={t('history.affectedItems')} detail={impactColumn} />,
-          rows: affectedItems,
+          title: t('history.affectedItems'),
+          detail: impactColumn,
+          values: affectedItems,
         },
       ]}
-      getRowKey={(row) => ('entry' in row ? row.entry.id : row.summary.item.id)}
+      getKey={(row) => ('entry' in row ? row.entry.id : row.summary.item.id)}
       renderRow={(row) =>
         'entry' in row ? <PriceChangeRow change={row} changes={changes} /> : <AffectedItemRow {...row} />
       }
       header={
-        <>
+        <View className="gap-3 pb-4">
           <CurrentPrice material={material} radarEntry={radarEntry} />
           {hasRadar ? (
             <Card>
@@ -117,7 +115,7 @@ function HistoryList({ costing, material, changes }: HistoryListProps) {
           ) : (
             <LockedFeature request={ACCESS_REQUEST} isCompact />
           )}
-        </>
+        </View>
       }
     />
   );

@@ -1,10 +1,12 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 
+import { GroupedList } from '@/components/business/GroupedList';
+import { HeadlineFigure } from '@/components/business/HeadlineFigure';
 import { MoneyLine } from '@/components/business/MoneyLine';
-import { MoneyFigure, MoneyText } from '@/components/business/MoneyText';
+import { MoneyText } from '@/components/business/MoneyText';
 import { Banner } from '@/components/ui/Banner';
-import { Card, SectionLabel } from '@/components/ui/Card';
+import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Row';
 import { ScrollBody } from '@/components/ui/ScrollBody';
@@ -15,8 +17,6 @@ import { calculateRadar, RADAR_DAY_COUNT, type RadarEntry } from '@/domain/plann
 import { useFormat } from '@/i18n/FormatProvider';
 import { useText } from '@/i18n/LocaleProvider';
 import { useAppNavigation, useOpenTab } from '@/navigation/useAppNavigation';
-import { GroupedList } from '@/screens/planning/GroupedList';
-
 import type { SectionProps } from '../sectionProps';
 import { PriceChangeBadge } from './PriceChangeBadge';
 
@@ -82,15 +82,15 @@ export function RadarSection({ costing, dayId }: SectionProps) {
   const roundingDifference = calculateRoundingDifference(totalImpact, impacts, format.currency);
   const detail = t('radar.impactColumn', { currency: format.currencyLabel });
   const header = hasExpectedSales ? (
-    <View className="items-center py-1">
-      <Text variant="caption" color="secondary" align="center">
-        {t(impactSign > 0 ? 'radar.totalSaving' : 'radar.totalCost')}
-      </Text>
-      <MoneyFigure amount={totalImpact.abs()} color={IMPACT_COLORS[impactSign]} className="justify-center" />
+    <HeadlineFigure
+      label={t(impactSign > 0 ? 'radar.totalSaving' : 'radar.totalCost')}
+      amount={totalImpact.abs()}
+      color={IMPACT_COLORS[impactSign]}
+    >
       <Text variant="caption" color="secondary" align="center">
         {t('radar.period', { dayCount: RADAR_DAY_COUNT })}
       </Text>
-    </View>
+    </HeadlineFigure>
   ) : (
     <Banner
       message={t('radar.withoutSales')}
@@ -102,21 +102,21 @@ export function RadarSection({ costing, dayId }: SectionProps) {
     <GroupedList
       groups={[
         {
-          key: 'rises',
-          heading: <SectionLabel title={t('radar.rises')} detail={detail} />,
-          rows: entries.filter(isRise),
+          title: t('radar.rises'),
+          detail,
+          values: entries.filter(isRise),
         },
         {
-          key: 'falls',
-          heading: <SectionLabel title={t('radar.falls')} detail={detail} />,
-          rows: entries.filter((entry) => !isRise(entry)).reverse(),
+          title: t('radar.falls'),
+          detail,
+          values: entries.filter((entry) => !isRise(entry)).reverse(),
         },
       ]}
-      getRowKey={(entry) => entry.material.id}
+      getKey={(entry) => entry.material.id}
       renderRow={(entry) => <RadarRow entry={entry} />}
-      header={header}
+      header={<View className="pb-4">{header}</View>}
       footer={
-        <>
+        <View className="gap-3 pt-3">
           {!isZero(roundingDifference) && (
             <Card>
               <MoneyLine label={tCommon('rounding')} amount={roundingDifference} isSigned color="secondary" />
@@ -127,7 +127,7 @@ export function RadarSection({ costing, dayId }: SectionProps) {
               {t('radar.incomplete')}
             </Text>
           )}
-        </>
+        </View>
       }
     />
   );

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { useSave } from '@/components/business/useSave';
 import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/List';
@@ -9,10 +11,14 @@ import { useText } from '@/i18n/LocaleProvider';
 
 import { describeSuggestion, SUGGESTION_ICONS } from './describeSuggestion';
 
+// Up to this count the sheet is as tall as its rows; past it, it holds a virtualized list.
+const MAX_PLAIN_ROW_COUNT = 8;
+
 export function DismissedSheet({ suggestions, onClose }: { suggestions: Suggestion[]; onClose: () => void }) {
   const t = useText('decisions');
   const format = useFormat();
   const save = useSave();
+  const isLong = suggestions.length > MAX_PLAIN_ROW_COUNT;
 
   async function restoreSuggestion(suggestion: Suggestion) {
     const isSaved = await save(createRestoreChanges(suggestion));
@@ -23,6 +29,7 @@ export function DismissedSheet({ suggestions, onClose }: { suggestions: Suggesti
     const { name, summary, title } = describeSuggestion(suggestion, t, format);
     return (
       <Row
+        key={getSuggestionId(suggestion)}
         icon={SUGGESTION_ICONS[suggestion.kind]}
         tone="secondary"
         title={name}
@@ -45,9 +52,13 @@ export function DismissedSheet({ suggestions, onClose }: { suggestions: Suggesti
       title={t('suggestions.dismissedTitle')}
       subtitle={t('suggestions.dismissedHint')}
       onClose={onClose}
-      hasList
+      hasList={isLong}
     >
-      <List data={suggestions} keyExtractor={getSuggestionId} renderItem={({ item }) => renderRow(item)} />
+      {isLong ? (
+        <List data={suggestions} keyExtractor={getSuggestionId} renderItem={({ item }) => renderRow(item)} />
+      ) : (
+        <View>{suggestions.map(renderRow)}</View>
+      )}
     </Sheet>
   );
 }

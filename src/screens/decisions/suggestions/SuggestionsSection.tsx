@@ -54,7 +54,7 @@ export function SuggestionsSection({ costing, dayId }: SectionProps) {
     <View className="gap-3">
       <PlanningTiles />
       <UnfixableLosses losses={unfixableLosses} />
-      <View className="-mt-3 min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="-mt-3 min-h-11 flex-row items-center justify-between gap-x-3">
         <Text variant="caption" color="secondary" className="shrink">
           {active.length > 0 && t('suggestions.ranking')}
         </Text>

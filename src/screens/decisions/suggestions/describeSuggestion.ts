@@ -53,10 +53,12 @@ function describePriceRise(suggestion: PriceRiseSuggestion, t: Translate, format
     newProfit: format.signedMoney(unitProfit),
   };
   const stage = suggestedPrice.eq(targetPrice) ? 'reached' : 'step';
-  const reason =
-    suggestion.kind === 'deliveryPrice'
-      ? t(`deliveryPrice.${stage}`, { ...values, reference: suggestion.referenceCell.channel.name })
-      : t(`price.${stage}`, { ...values, margin: format.percent(suggestion.targetMarginPct, 0) });
+  let reason = t('price.coversCost');
+  if (suggestion.kind === 'deliveryPrice') {
+    reason = t(`deliveryPrice.${stage}`, { ...values, reference: suggestion.referenceCell.channel.name });
+  } else if (!isZero(suggestion.targetMarginPct)) {
+    reason = t(`price.${stage}`, { ...values, margin: format.percent(suggestion.targetMarginPct, 0) });
+  }
 
   let assumption = t(isZero(cell.expectedUnits) ? 'price.withoutSales' : 'price.endsLoss', values);
   if (affordableSalesLossPct) {
