@@ -12,6 +12,7 @@ import { prepareDevice } from '../seed/prepareDevice';
 import { createBillingStandIns } from '../standIns/billing';
 import { pickDrawnPhoto } from '../standIns/drawnGallery';
 import { createKeyValueTokenStorage } from '../standIns/keyValueTokenStorage';
+import { createMemoryKeyValueStorage } from '../standIns/memoryKeyValueStorage';
 import { previewConnectivity } from './previewConnectivity';
 import { installPreviewStyles } from './previewStyles';
 
@@ -30,11 +31,15 @@ export async function createPreviewApp(phoneServices: Services): Promise<Compone
   const query = new URLSearchParams(location.search);
   const directionStore = createStore<Direction>(() => 'ltr');
   const clockOffset = query.has('now') ? Date.parse(query.get('now') ?? '') - Date.now() : 0;
+  // The large sample exceeds a browser's storage quota.
+  const keyValueStorage =
+    query.get('case') === 'large' ? createMemoryKeyValueStorage() : phoneServices.keyValueStorage;
   const services: Services = {
     ...phoneServices,
-    ...createBillingStandIns(phoneServices.keyValueStorage),
+    keyValueStorage,
+    ...createBillingStandIns(keyValueStorage),
     pickPhoto: pickDrawnPhoto,
-    tokenStorage: createKeyValueTokenStorage(phoneServices.keyValueStorage),
+    tokenStorage: createKeyValueTokenStorage(keyValueStorage),
     connectivity: previewConnectivity,
     clock: { now: () => Date.now() + clockOffset },
     recordDirection(direction) {

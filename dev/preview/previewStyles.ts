@@ -4,7 +4,7 @@ import { TYPE_SCALE } from '@/theme/tokens';
 const BASE_STYLES = `
   html[dir='rtl'] .text-left { text-align: right !important; }
   html[dir='rtl'] .text-right { text-align: left !important; }
-  input, textarea { outline: none; }
+  * { outline: none; }
   div:has(> [role='switch']) > div:nth-child(2) { background-color: white !important; }
   * { scrollbar-width: none; }
 `;

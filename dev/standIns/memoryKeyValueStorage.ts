@@ -44,7 +44,8 @@ export function createMemoryKeyValueStorage(
     if (faults.isDiskFull) throw new Error('Injected fault: isDiskFull is true');
     countMutation();
     entries.set(key, value);
-    counters.writtenByteCount += Buffer.byteLength(key) + Buffer.byteLength(value);
+    counters.writtenByteCount +=
+      new TextEncoder().encode(key).length + new TextEncoder().encode(value).length;
   }
 
   return {
