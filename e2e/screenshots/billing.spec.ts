@@ -68,7 +68,7 @@ test('paywall, purchase outcomes and trial', async ({ app }) => {
 });
 
 test('locked screens and limits', async ({ app }) => {
-  await app.open({ caseName: 'car-wash', now: '2027-01-10T09:00:00Z' });
+  await app.open({ caseName: 'cafe', now: '2027-01-10T09:00:00Z' });
   await updateFakeStore(app, { trialDayCount: null });
   await captureAt(app, 'billing:locked.action', 'locked-suggestions');
 
@@ -85,8 +85,9 @@ test('locked screens and limits', async ({ app }) => {
   await app.openTab('Months');
   await captureAt(app, 'billing:topics.trend.title', 'locked-trend');
   await app.getByRole('button', /2027/).click();
+  await app.press(app.t('months:picker.previousYear'));
   await captureScreen(app, 'locked-month-picker');
-  await app.getByRole('radio', /2026/).click();
+  await app.getByRole('radio', app.t('months:status.locked')).click();
   await captureAt(app, 'billing:topics.month.title', 'locked-month');
 
   await app.openTab('Costing');

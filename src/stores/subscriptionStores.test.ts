@@ -178,6 +178,21 @@ describe('the cached entitlement', () => {
     expect(getTier()).toBe('pro');
   });
 
+  it('is checked with the server once its period has run out', async () => {
+    const { device, server, subscription } = await createSubscribedPhone();
+    server.entitlement = FREE;
+    device.clock.setTime('2027-01-17T09:00:00.000Z');
+    const newEntitlement = new Promise((resolve) =>
+      subscription.entitlementStore.subscribe(
+        ({ tier, entitlement }) => tier === 'free' && resolve(entitlement),
+      ),
+    );
+
+    device.connectivity.enterForeground();
+
+    expect(await newEntitlement).toEqual(FREE);
+  });
+
   it('outlasts a refused token', async () => {
     const { device, getTier } = await createSubscribedPhone();
 

@@ -127,8 +127,9 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
     />
   );
 
+  // The key scrolls to the top when a notice appears there.
   return (
-    <Screen header={<Header title={t('pro')} />} footer={renderFooter()}>
+    <Screen key={notice ? 'notice' : 'offer'} header={<Header title={t('pro')} />} footer={renderFooter()}>
       {notice}
       <PaywallPitch request={route.params?.request} />
       {status === 'loading' && <LoadingState message={t('plans.loading')} />}
