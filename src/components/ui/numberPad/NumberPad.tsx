@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useEffect, type ReactNode } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -9,6 +9,7 @@ import { IconButton } from '../Button';
 import { playSelectionHaptic } from '../haptics';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { hideToast } from '../Toast';
 import { useAndroidBack } from '../useAndroidBack';
 import type { PadKey } from './numberPadController';
 import { useNumberPad } from './NumberPadProvider';
@@ -26,6 +27,8 @@ const POP_DIRECTIONAL_FORMATTING = '\u202c';
 export function NumberPad({ bottomInset }: { bottomInset: number }) {
   const { closePad } = useNumberPad();
   useAndroidBack(true, closePad);
+  // A toast would cover the keys, with its Undo under the owner's thumb.
+  useEffect(hideToast, []);
   return (
     <View
       testID="number-pad"
