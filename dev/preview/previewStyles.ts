@@ -1,9 +1,11 @@
 import { TYPE_SCALE } from '@/theme/tokens';
 
-// A native Text aligns left and right by the layout direction. CSS does not.
+// A native Text aligns left and right by the layout direction, and a native slider draws itself inverted.
+// Their web versions do neither.
 const BASE_STYLES = `
   html[dir='rtl'] .text-left { text-align: right !important; }
   html[dir='rtl'] .text-right { text-align: left !important; }
+  html[dir='rtl'] [role='slider'] { direction: rtl; }
   * { outline: none; }
   div:has(> [role='switch']) > div:nth-child(2) { background-color: white !important; }
   * { scrollbar-width: none; }
