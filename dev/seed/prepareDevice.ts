@@ -23,7 +23,11 @@ export async function prepareDevice(
   if (status === 'ready' && records === null) {
     await save(changes);
     if (language) await stores.settingsStore.getState().update((settings) => ({ ...settings, language }));
-    if (isPro) await subscribeDevice(stores);
+    if (isPro) {
+      await subscribeDevice(stores);
+      // The app's own stores must be the only writers once this function returns.
+      await stores.syncStore.getState().syncNow();
+    }
   }
   stores.stop();
 }
