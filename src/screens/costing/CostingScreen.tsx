@@ -8,6 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useAndroidBack } from '@/components/ui/useAndroidBack';
+import type { ItemSortKey } from '@/domain/costing';
 import { useText } from '@/i18n/LocaleProvider';
 import type { CostingSection, TabScreenProps } from '@/navigation/routes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -24,6 +25,7 @@ export function CostingScreen({ route, navigation: tabNavigation }: TabScreenPro
   const section = route.params?.section ?? 'items';
   // The query is null while the search field is closed.
   const [query, setQuery] = useState<string | null>(null);
+  const [sortKey, setSortKey] = useState<ItemSortKey>('profit');
   const isSearchable = section === 'items' || section === 'materials';
   const isSearching = isSearchable && query !== null;
   useAndroidBack(useIsFocused() && isSearching, () => setQuery(null));
@@ -75,7 +77,9 @@ export function CostingScreen({ route, navigation: tabNavigation }: TabScreenPro
 
   return (
     <Screen hasList header={header}>
-      {section === 'items' && <ItemsSection query={query ?? ''} />}
+      {section === 'items' && (
+        <ItemsSection query={query ?? ''} sortKey={sortKey} onSortKeyChange={setSortKey} />
+      )}
       {section === 'materials' && <MaterialsSection query={query ?? ''} />}
       {section === 'channels' && <ChannelsSection />}
       {section === 'fixedCosts' && <FixedCostsSection />}

@@ -11,10 +11,10 @@ import { useItemActions } from './useItemActions';
 interface ItemActionsSheetProps {
   item: Item;
   onClose: () => void;
-  onDeleted?: () => void;
+  onBeforeDelete?: () => void;
 }
 
-export function ItemActionsSheet({ item, onClose, onDeleted }: ItemActionsSheetProps) {
+export function ItemActionsSheet({ item, onClose, onBeforeDelete }: ItemActionsSheetProps) {
   const t = useText('items');
   const tCommon = useText('common');
   const navigation = useAppNavigation();
@@ -53,9 +53,7 @@ export function ItemActionsSheet({ item, onClose, onDeleted }: ItemActionsSheetP
           title={tCommon('delete')}
           titleColor="loss"
           subtitle={t('actions.deleteHint')}
-          onPress={closeBefore(async () => {
-            if (await deleteItem(item)) onDeleted?.();
-          })}
+          onPress={closeBefore(() => void deleteItem(item, onBeforeDelete))}
         />
       </View>
     </Sheet>

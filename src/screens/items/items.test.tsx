@@ -79,7 +79,10 @@ describe('acceptance checks', () => {
   });
 
   it('3: flags a liquid that is used by the piece', async () => {
-    await openItemEditor('bread', { materials: [MILK], components: [buildComponent({ refId: 'milk', unit: 'ml' })] });
+    await openItemEditor('bread', {
+      materials: [MILK],
+      components: [buildComponent({ refId: 'milk', unit: 'ml' })],
+    });
 
     await press(/^milk/);
     await press('piece');
@@ -120,8 +123,23 @@ describe('item editor', () => {
 
     await act(async () => void fireEvent.changeText(screen.getByLabelText('Quantity of flour'), '500'));
 
-    expect(new Set(AmountInput.mock.calls.map(([props]) => props.label))).toEqual(new Set(['Quantity of flour']));
+    expect(new Set(AmountInput.mock.calls.map(([props]) => props.label))).toEqual(
+      new Set(['Quantity of flour']),
+    );
     expect(screen.getByTestId('live-cost')).toHaveTextContent('1.500');
+  });
+
+  it('keeps the quantity of the row after a removed one', async () => {
+    await openItemEditor('bread', {
+      materials: [buildMaterial(), MILK],
+      components: [buildComponent(), buildComponent({ refId: 'milk', unit: 'ml', quantity: '100' })],
+    });
+    await press(/^flour/);
+
+    await press('Remove');
+
+    expect(screen.getByLabelText('Quantity of milk')).toHaveDisplayValue('100');
+    expect(screen.getByTestId('live-cost')).toHaveTextContent('0.200');
   });
 
   it('asks for a name', async () => {
@@ -157,7 +175,9 @@ describe('item editor', () => {
 
     await press('Save');
 
-    expect(await screen.findByText(/only 5 levels deep: bread → five → four → three → two → one/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/only 5 levels deep: bread → five → four → three → two → one/),
+    ).toBeOnTheScreen();
   });
 
   it('lists the affected items before the yield unit changes', async () => {

@@ -36,8 +36,8 @@ export function useItemActions() {
     });
   }
 
-  /** Resolves to whether the item was deleted. */
-  async function deleteItem({ id, name }: Item): Promise<boolean> {
+  /** `onBeforeDelete` lets the item's own screen close before its record disappears. */
+  async function deleteItem({ id, name }: Item, onBeforeDelete?: () => void): Promise<void> {
     const { direct, indirect } = listUsers(costing, { refType: 'item', refId: id });
     const userNames = [...direct, ...indirect].filter((user) => user.id !== id).map((user) => user.name);
     const isConfirmed =
@@ -50,8 +50,9 @@ export function useItemActions() {
         confirmLabel: tCommon('delete'),
         isDestructive: true,
       }));
-    if (!isConfirmed) return false;
-    return save([{ action: 'delete', type: 'item', id }], {
+    if (!isConfirmed) return;
+    onBeforeDelete?.();
+    await save([{ action: 'delete', type: 'item', id }], {
       message: tCommon('deleted', { name }),
       hasUndo: true,
     });

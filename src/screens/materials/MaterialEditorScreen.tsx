@@ -71,6 +71,8 @@ function MaterialEditor({ material, focus }: MaterialEditorProps) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues: initialValues });
   const { isDirty, isSubmitting } = form.formState;
   const allowExit = useDiscardGuard(isDirty);
+  // One id per form, so that a second tap on Save cannot add the material twice.
+  const [newMaterialId] = useState(() => createId());
   const [comparison, setComparison] = useState<CostingComparison | null>(null);
 
   function closeEditor() {
@@ -80,7 +82,7 @@ function MaterialEditor({ material, focus }: MaterialEditorProps) {
 
   async function createMaterial(payload: Payloads['material']) {
     const message = t('editor.added', { name: payload.name });
-    if (await save([{ action: 'put', type: 'material', id: createId(), payload }], { message }))
+    if (await save([{ action: 'put', type: 'material', id: newMaterialId, payload }], { message }))
       closeEditor();
   }
 

@@ -20,7 +20,7 @@ const PART_COLORS = {
   materialCost: SERIES_COLORS.amber,
   jobCommission: SERIES_COLORS.pink,
   packagingCost: SERIES_COLORS.blue,
-  fixedFee: SERIES_COLORS.grey,
+  fixedFee: SERIES_COLORS.blue,
 };
 const PARTS = Object.keys(PART_COLORS) as (keyof typeof PART_COLORS)[];
 // Flex factors that add up to less than 1 would leave part of the bar empty.

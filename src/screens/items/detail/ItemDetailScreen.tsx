@@ -110,7 +110,7 @@ function ItemDetail({ summary, channelId }: { summary: ItemSummary; channelId: s
       {cell && <PlanningLinks cell={cell} />}
       <UsersGroup refType="item" refId={item.id} />
       {openSheet === 'actions' && (
-        <ItemActionsSheet item={item} onClose={() => setOpenSheet(null)} onDeleted={navigation.goBack} />
+        <ItemActionsSheet item={item} onClose={() => setOpenSheet(null)} onBeforeDelete={navigation.goBack} />
       )}
       {openSheet === 'price' && channel && (
         <PriceSheet itemId={item.id} channelId={channel.id} onClose={() => setOpenSheet(null)} />

@@ -80,7 +80,12 @@ it('stores no job commission on an item that is not a service', () => {
 });
 
 it("gives a copy its source's channel prices", () => {
-  expect(copyBread({}).value[1].payload).toEqual({ itemId: 'copy', channelId: 'store', price: '12', isOffered: true });
+  expect(copyBread({}).value[1].payload).toEqual({
+    itemId: 'copy',
+    channelId: 'store',
+    price: '12',
+    isOffered: true,
+  });
 });
 
 it("drops the source's channel prices from a copy with another base price", () => {

@@ -28,14 +28,19 @@ const SORT_KEYS: ItemSortKey[] = ['profit', 'monthlyProfit', 'units', 'cost', 'n
 
 const getItemId = (summary: ItemSummary) => summary.item.id;
 
-export function ItemsSection({ query }: { query: string }) {
+interface ItemsSectionProps {
+  query: string;
+  sortKey: ItemSortKey;
+  onSortKeyChange: (sortKey: ItemSortKey) => void;
+}
+
+export function ItemsSection({ query, sortKey, onSortKeyChange }: ItemsSectionProps) {
   const t = useText('items');
   const tCommon = useText('common');
   const { currencyLabel: currency } = useFormat();
   const costing = useCosting();
   const { addItem } = useItemActions();
   const deferredQuery = useDeferredValue(query);
-  const [sortKey, setSortKey] = useState<ItemSortKey>('profit');
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
   const [menuItemId, setMenuItemId] = useState<string | null>(null);
   const menuItem = menuItemId === null ? undefined : costing.records.items.get(menuItemId);
@@ -104,7 +109,7 @@ export function ItemsSection({ query }: { query: string }) {
                 title={t(`sort.${key}`)}
                 isSelected={key === sortKey}
                 onPress={() => {
-                  setSortKey(key);
+                  onSortKeyChange(key);
                   setIsSortSheetOpen(false);
                 }}
               />
