@@ -206,6 +206,7 @@ export const items = {
     margin: 'هامش الربح {{percent}}',
     costWithFees: '{{label}} مع التغليف والرسوم',
     costWithFees_service: '{{label}} مع الرسوم',
+    withCommission: 'تشمل {{amount}} عمولة للعامل',
     noPrice: 'حدّد السعر لتعرف كم يبقى لك.',
     notOffered: 'غير معروض ضمن «{{name}}».',
     setPrice: 'حدّد السعر',

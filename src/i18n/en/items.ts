@@ -76,8 +76,9 @@ export const items = {
     cycle:
       'It already contains the one that you are editing, so the cost would never end. Remove it here or there.',
     packMismatch:
-      'You buy this by the {{sourceUnit}} and use it here by the {{unit}}. Choose a matching unit, or enter its weight so that it converts.',
-    yieldMismatch: 'Its batch is measured by the {{sourceUnit}}, not the {{unit}}. Choose a matching unit.',
+      'The pack’s unit is “{{sourceUnit}}” and this row’s is “{{unit}}”. Choose a matching unit, or enter its weight so that it converts.',
+    yieldMismatch:
+      'Its yield’s unit is “{{sourceUnit}}” and this row’s is “{{unit}}”. Choose a matching unit.',
     addConversion: 'Enter its weight',
   },
   nesting: {
@@ -193,7 +194,7 @@ export const items = {
     yieldHint: 'How much the quantities above make.',
     yieldUnit: 'Yield unit',
     wasteMode: 'How to enter waste',
-    modes: { waste: 'I know the waste', usable: 'I know what is usable' },
+    modes: { waste: 'Waste %', usable: 'Usable %' },
     labels: { waste: 'Waste', usable: 'Usable share' },
     hints: { waste: 'Added on top of the cost.', usable: 'What is left after trimming and spills.' },
     usableResult: 'That adds {{percent}} to the cost.',
@@ -209,6 +210,7 @@ export const items = {
     margin: '{{percent}} margin',
     costWithFees: '{{label}}, with packaging and fees',
     costWithFees_service: '{{label}}, with fees',
+    withCommission: 'Includes {{amount}} for the worker',
     noPrice: 'Give it a price to see what you keep.',
     notOffered: 'Not offered in {{name}}.',
     setPrice: 'Set a price',

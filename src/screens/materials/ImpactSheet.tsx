@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { View } from 'react-native';
 
 import { getItemIcon } from '@/components/business/itemIcons';
@@ -16,6 +17,9 @@ import { getMoneySign } from '@/domain/money';
 import { useFormat } from '@/i18n/FormatProvider';
 import { useLocale, useText } from '@/i18n/LocaleProvider';
 
+// A sheet with more rows than this fills the screen anyway, and is virtualized.
+const MAX_SHORT_LIST_LENGTH = 6;
+
 interface ImpactSheetProps {
   comparison: CostingComparison;
   onOpenItem: (params: { itemId: string; channelId?: string }) => void;
@@ -32,6 +36,15 @@ export function ImpactSheet({ comparison, onOpenItem, onClose }: ImpactSheetProp
     .filter(({ newLossCells }) => newLossCells.length > 0)
     .map(({ item }) => item.name);
   const hasIncompleteItem = movedItems.some(({ isIncomplete }) => isIncomplete);
+
+  const isLong = movedItems.length > MAX_SHORT_LIST_LENGTH;
+
+  function renderMovement(movement: CostMovement) {
+    const channelId = movement.newLossCells[0]?.channel.id;
+    return (
+      <MovementRow movement={movement} onPress={() => onOpenItem({ itemId: movement.item.id, channelId })} />
+    );
+  }
 
   const header = (
     <View className="gap-3 pb-1">
@@ -67,24 +80,26 @@ export function ImpactSheet({ comparison, onOpenItem, onClose }: ImpactSheetProp
 
   return (
     <Sheet
-      hasList
+      hasList={isLong}
       title={t('impact.title')}
       onClose={onClose}
       footer={<Button label={tCommon('done')} onPress={onClose} />}
     >
-      <List
-        data={movedItems}
-        keyExtractor={({ item }) => item.id}
-        ListHeaderComponent={header}
-        renderItem={({ item: movement }) => (
-          <MovementRow
-            movement={movement}
-            onPress={() =>
-              onOpenItem({ itemId: movement.item.id, channelId: movement.newLossCells[0]?.channel.id })
-            }
-          />
-        )}
-      />
+      {isLong ? (
+        <List
+          data={movedItems}
+          keyExtractor={({ item }) => item.id}
+          ListHeaderComponent={header}
+          renderItem={({ item }) => renderMovement(item)}
+        />
+      ) : (
+        <View>
+          {header}
+          {movedItems.map((movement) => (
+            <Fragment key={movement.item.id}>{renderMovement(movement)}</Fragment>
+          ))}
+        </View>
+      )}
     </Sheet>
   );
 }

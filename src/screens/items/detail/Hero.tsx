@@ -66,6 +66,16 @@ export function CostHero({ cost, channel, onSetPrice }: CostHeroProps) {
       suffix={isIncomplete ? t('editor.soFar', { currency: format.currencyLabel }) : undefined}
     >
       {isIncomplete && <IncompleteBadge />}
+      {!ZERO.eq(item.commissionPerJob) && (
+        <Text variant="caption" color="secondary" align="center">
+          {t('detail.withCommission', { amount: format.money(item.commissionPerJob) })}
+        </Text>
+      )}
+      {!ZERO.eq(item.jobCommissionPct) && (
+        <Text variant="caption" color="secondary" align="center">
+          {t('editor.plusCommission', { percent: format.percent(item.jobCommissionPct) })}
+        </Text>
+      )}
       {channel && (
         <>
           <Text color="secondary" align="center" className="py-2">

@@ -80,14 +80,21 @@ export function ComponentRow({ form, itemId, index, row, nestingMessage, onRemov
     else navigation.push('MaterialEditor', { materialId: refId, focus: 'price' });
   }
 
+  const familyUnits = listFamilyUnits(unit);
   const unitAccessory = (
     <View className="flex-row items-center">
-      <UnitControl
-        accessibilityLabel={t('editor.unit')}
-        units={listFamilyUnits(unit)}
-        value={unit}
-        onChange={unitField.onChange}
-      />
+      {familyUnits.length > 1 ? (
+        <UnitControl
+          accessibilityLabel={t('editor.unit')}
+          units={familyUnits}
+          value={unit}
+          onChange={unitField.onChange}
+        />
+      ) : (
+        <Text variant="control" color="secondary">
+          {tCommon(`units.${unit}`)}
+        </Text>
+      )}
       <IconButton
         icon="dots-vertical"
         color="secondary"

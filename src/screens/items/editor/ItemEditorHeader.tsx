@@ -4,6 +4,7 @@ import { useSave } from '@/components/business/useSave';
 import { EditorHeader } from '@/components/forms/EditorHeader';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { playOutcomeHaptic } from '@/components/ui/haptics';
+import { useNumberPad } from '@/components/ui/numberPad/NumberPadProvider';
 import { showToast } from '@/components/ui/Toast';
 import { listYieldUnitChangeEffects, type NestingError } from '@/domain/costing';
 import { useText } from '@/i18n/LocaleProvider';
@@ -36,12 +37,14 @@ export function ItemEditorHeader({ form, session, onNestingError }: ItemEditorHe
   const costing = useCosting();
   const { getCosting } = useStores();
   const save = useSave();
+  const { closePad } = useNumberPad();
   const confirmUnitChange = useUnitChangeConfirmation();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const allowExit = useDiscardGuard(isDirty);
   const { itemId, isNew, sourceItemId, initialValues } = session;
 
   async function saveItem(edited: ItemValues) {
+    closePad();
     const initial = isNew ? null : itemSchema.parse(initialValues);
     const { yieldUnit } = edited.fields;
     const hasNewYieldUnit = initial !== null && initial.fields.yieldUnit !== yieldUnit;
