@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { components } from '@/api/schema';
 
-import { addMonths, getDayId } from '../calendar';
+import { addDays, getDayId } from '../calendar';
 import { isZero } from '../decimal';
 import { parseDecimal } from '../parseDecimal';
 import { listPriceChanges } from '../priceHistory';
@@ -15,7 +15,7 @@ type ScanResult = Pick<components['schemas']['ScanResponse'], 'rows' | 'invoice'
 export const DOC_TYPES = ['invoice', 'menu', 'salesReport'] as const;
 export type DocType = (typeof DOC_TYPES)[number];
 
-const SELECTABLE_MONTH_COUNT = 12;
+const MAX_INVOICE_AGE_DAYS = 365;
 
 const draftRowSchema = z.object({
   /** The ids of the records that the row creates derive from it, so saving twice adds nothing. */
@@ -60,18 +60,13 @@ export const scanDraftSchema = z.object({
 export type DraftRow = z.infer<typeof draftRowSchema>;
 export type ScanDraft = z.infer<typeof scanDraftSchema>;
 
-/** The months that a scan can go to, the current one first. */
-export function listSelectableMonthIds(currentMonthId: string): string[] {
-  return Array.from({ length: SELECTABLE_MONTH_COUNT }, (_, index) => addMonths(currentMonthId, -index));
-}
-
 /** The records that a row of this document type can be matched to. */
 export function listCandidates(records: BusinessRecords, docType: DocType): NamedRecord[] {
   if (docType === 'invoice') return [...records.materials.values()];
   return [...records.items.values()].filter((item) => !item.archived);
 }
 
-export function hasPriceChangeAfter(records: BusinessRecords, material: Material, dayId: string): boolean {
+function hasPriceChangeAfter(records: BusinessRecords, material: Material, dayId: string): boolean {
   const latestChange = listPriceChanges(records, material).at(-1);
   return (
     latestChange !== undefined && getDayId(latestChange.entry.changedAt, records.business.country) > dayId
@@ -95,11 +90,9 @@ export function createScanDraft(
 ): ScanDraft {
   const { docType, invoice } = scan;
   const findMatch = createNameMatcher(listCandidates(records, docType));
-  const currentMonthId = today.slice(0, 7);
   // A date in the future or over a year ago is taken for a misreading.
   const scannedDate = invoice?.date ?? '';
-  const isPlausibleDate =
-    scannedDate <= today && listSelectableMonthIds(currentMonthId).includes(scannedDate.slice(0, 7));
+  const isPlausibleDate = scannedDate <= today && scannedDate >= addDays(today, -MAX_INVOICE_AGE_DAYS);
   const invoiceDate = isPlausibleDate ? scannedDate : null;
   const [firstChannelId = null] = records.channels.keys();
 
@@ -129,7 +122,7 @@ export function createScanDraft(
     docType,
     invoice: invoice && { ...invoice, date: invoiceDate },
     rows,
-    monthId: invoiceDate?.slice(0, 7) ?? currentMonthId,
+    monthId: (invoiceDate ?? today).slice(0, 7),
     channelId: records.channels.size === 1 ? firstChannelId : null,
     pricesIncludeVat: null,
   };
@@ -137,4 +130,23 @@ export function createScanDraft(
 
 export function replaceDraftRow(draft: ScanDraft, row: DraftRow): ScanDraft {
   return { ...draft, rows: draft.rows.map((other) => (other.id === row.id ? row : other)) };
+}
+
+/** Points the row at the record that the owner chose, or at a new one when `recordId` is null. */
+export function matchRow(
+  records: BusinessRecords,
+  draft: ScanDraft,
+  row: DraftRow,
+  recordId: string | null,
+): DraftRow {
+  const material = records.materials.get(recordId ?? '');
+  const invoiceDate = draft.invoice?.date ?? null;
+  return {
+    ...row,
+    action: recordId === null ? 'create' : 'update',
+    recordId,
+    isDoubtful: false,
+    updatesPrice: shouldUpdatePrice(records, { material, price: row.price, invoiceDate }),
+    adoptsPackSize: false,
+  };
 }

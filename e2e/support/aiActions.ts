@@ -1,0 +1,48 @@
+import type { AppDriver } from './appDriver';
+
+type DocType = 'invoice' | 'menu' | 'salesReport';
+
+/** Opens the camera or the assistant from the central add button. */
+export async function openAiFeature(app: AppDriver, feature: 'scan' | 'assistant'): Promise<void> {
+  await app.press(app.t('shell:quickAdd.title'));
+  await app.press(app.t(`shell:quickAdd.${feature}`));
+}
+
+/** Opens the café as a subscriber, and consents on the way into `feature`. */
+export async function openWithConsent(app: AppDriver, feature: 'scan' | 'assistant'): Promise<void> {
+  await app.open({ caseName: 'cafe', isPro: true });
+  await openAiFeature(app, feature);
+  await app.press(app.t('assistant:consent.allow'));
+}
+
+/** Goes from the camera to the crop step, with one of the pictures of dev/standIns/drawnGallery.ts. */
+export async function pickFromGallery(app: AppDriver, picture: DocType | 'blank'): Promise<void> {
+  await app.page.evaluate((name) => {
+    const url = new URL(location.href);
+    url.searchParams.set('photo', name);
+    history.replaceState(null, '', url);
+  }, picture);
+  await app.press(app.t('scan:camera.gallery'));
+}
+
+/** Goes from the choice of document type to the review. */
+export async function scanDocument(app: AppDriver, docType: DocType): Promise<void> {
+  await app.press(app.t(`scan:docTypes.${docType}.name`));
+  await pickFromGallery(app, docType);
+  await app.press(app.t('scan:crop.submit'));
+  await app.getByRole('heading', app.t('scan:review.title')).waitFor();
+}
+
+export async function discardScan(app: AppDriver): Promise<void> {
+  await app.press(app.t('cancel'));
+  await app.press(app.t('scan:discard.confirm'));
+}
+
+/** Returns a list that receives the body of each request that could reach the provider. */
+export function recordAiRequests({ page }: AppDriver): Record<string, unknown>[] {
+  const bodies: Record<string, unknown>[] = [];
+  page.on('request', (request) => {
+    if (request.method() === 'POST' && request.url().includes('/ai/')) bodies.push(request.postDataJSON());
+  });
+  return bodies;
+}
