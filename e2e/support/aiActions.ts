@@ -1,4 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect } from '@playwright/test';
+
 import type { AppDriver } from './appDriver';
+import { API_URL } from './baseConfig';
 
 type DocType = 'invoice' | 'menu' | 'salesReport';
 
@@ -45,4 +50,28 @@ export function recordAiRequests({ page }: AppDriver): Record<string, unknown>[]
     if (request.method() === 'POST' && request.url().includes('/ai/')) bodies.push(request.postDataJSON());
   });
   return bodies;
+}
+
+/** Scans a menu and discards it, then repeats that request with new ids until `scanCount` scans are charged. */
+export async function consumeScans(app: AppDriver, scanCount: number): Promise<void> {
+  const upload = app.page.waitForRequest(
+    (request) => request.method() === 'POST' && request.url().endsWith('/ai/scan'),
+  );
+  await scanDocument(app, 'menu');
+  const request = await upload;
+  for (let count = 1; count < scanCount; count++) {
+    const response = await app.page.request.post(`${API_URL}/ai/scan`, {
+      headers: { authorization: request.headers().authorization },
+      data: { ...request.postDataJSON(), id: randomUUID() },
+    });
+    expect(response.status()).toBe(200);
+  }
+  await discardScan(app);
+}
+
+/** The stored records, by storage key. */
+export function readStoredRecords({ page }: AppDriver): Promise<Record<string, string>> {
+  return page.evaluate(() =>
+    Object.fromEntries(Object.entries(localStorage).filter(([, value]) => value.includes('"payload"'))),
+  );
 }

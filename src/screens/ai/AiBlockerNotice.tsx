@@ -12,7 +12,7 @@ import type { AiBlocker } from '@/stores/ai/useAi';
 import { ConsentSheet } from './ConsentSheet';
 
 const APPEARANCES = {
-  offline: { icon: 'wifi-off', tone: 'secondary' },
+  offline: { icon: 'wifi-off', tone: 'warning' },
   signedOut: { icon: 'account-lock-outline', tone: 'primary' },
   quota: { icon: 'weather-night', tone: 'warning' },
   noConsent: { icon: 'shield-check-outline', tone: 'primary' },
