@@ -1,4 +1,4 @@
-import { createTestEmail, submitSignIn } from '../support/accountActions';
+import { createTestEmail, signInFromHome, submitSignIn } from '../support/accountActions';
 import type { AppDriver } from '../support/appDriver';
 import { readFakeStore, updateFakeNotifications, updateFakeStore } from '../support/billingActions';
 import { test } from '../support/test';
@@ -70,6 +70,7 @@ test('paywall, purchase outcomes and trial', async ({ app }) => {
 test('locked screens and limits', async ({ app }) => {
   await app.open({ caseName: 'cafe', now: '2027-01-10T09:00:00Z' });
   await updateFakeStore(app, { trialDayCount: null });
+  await signInFromHome(app, createTestEmail());
   await captureAt(app, 'billing:locked.action', 'locked-suggestions');
 
   for (const feature of ['breakEven', 'simulation', 'scan', 'assistant', 'radar', 'buyingList']) {
