@@ -1,7 +1,7 @@
 export const months = {
   total: 'Total',
   enterFigures: 'Enter {{month}}’s figures',
-  status: { empty: 'No figures', started: 'Open', closed: 'Closed', locked: 'Paid plan' },
+  status: { empty: 'No figures', started: 'Open', closed: 'Closed', locked: 'With Pro' },
   loadFailed: { title: 'Could not read your months', message: 'Nothing was changed or lost.' },
   picker: { title: 'Choose a month', year: '{{year}}', previousYear: 'Previous year', nextYear: 'Next year' },
   open: {

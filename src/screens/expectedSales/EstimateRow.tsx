@@ -9,7 +9,7 @@ import { useText } from '@/i18n/LocaleProvider';
 import { useCosting } from '@/stores/useCosting';
 
 import { createItemTotalChanges, sumItemEstimates } from './estimateTotals';
-import type { SplitSettings } from './SplitSheet';
+import type { SplitSettings } from './useSplitSettings';
 
 /** Units a month per cell, or the item's total a month or a day. */
 export type EntryMode = 'cell' | 'month' | 'day';

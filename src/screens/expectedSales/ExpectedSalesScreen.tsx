@@ -22,10 +22,8 @@ import { useSellableItems } from '@/screens/channels/useSellableItems';
 import { useCosting } from '@/stores/useCosting';
 
 import { EstimateRow, type EntryMode } from './EstimateRow';
-import { calculateChannelShares } from './estimateTotals';
-import { SplitSheet, type SplitSettings } from './SplitSheet';
-
-const DEFAULT_OPEN_DAY_COUNT = '30';
+import { SplitSheet } from './SplitSheet';
+import { useSplitSettings } from './useSplitSettings';
 
 export function ExpectedSalesScreen() {
   const t = useText('sales');
@@ -39,10 +37,7 @@ export function ExpectedSalesScreen() {
   const [mode, setMode] = useState<EntryMode>(hasManyChannels ? 'cell' : 'month');
   const [query, setQuery] = useState('');
   const [isSplitSheetOpen, setIsSplitSheetOpen] = useState(false);
-  const [split, setSplit] = useState<SplitSettings>(() => ({
-    shares: calculateChannelShares(costing),
-    openDayCount: DEFAULT_OPEN_DAY_COUNT,
-  }));
+  const { split, saveSplit } = useSplitSettings();
   const matches = useMemo(
     () => filterByQuery(sellableItems, query, (item) => item.name),
     [sellableItems, query],
@@ -136,7 +131,7 @@ export function ExpectedSalesScreen() {
         )}
       />
       {isSplitSheetOpen && (
-        <SplitSheet split={split} onApply={setSplit} onClose={() => setIsSplitSheetOpen(false)} />
+        <SplitSheet split={split} onSave={saveSplit} onClose={() => setIsSplitSheetOpen(false)} />
       )}
     </Screen>
   );

@@ -19,26 +19,21 @@ import { useText } from '@/i18n/LocaleProvider';
 import { useStores } from '@/stores/StoresProvider';
 import { useCosting } from '@/stores/useCosting';
 
-import { createResplitChanges, hasEstimates, type ChannelShares } from './estimateTotals';
+import { createResplitChanges, hasEstimates } from './estimateTotals';
+import type { SplitSettings } from './useSplitSettings';
 
-/** How an item's total becomes monthly units per channel. */
-export interface SplitSettings {
-  shares: ChannelShares;
-  openDayCount: string;
-}
-
-const splitSchema = z.object({
+const splitFormSchema = z.object({
   shares: z.array(createDecimalSchema(FIELD_RULES.sharePct)),
   openDayCount: createDecimalSchema(FIELD_RULES.openDayCount),
 });
 
 interface SplitSheetProps {
   split: SplitSettings;
-  onApply: (split: SplitSettings) => void;
+  onSave: (split: SplitSettings) => Promise<boolean>;
   onClose: () => void;
 }
 
-export function SplitSheet({ split, onApply, onClose }: SplitSheetProps) {
+export function SplitSheet({ split, onSave, onClose }: SplitSheetProps) {
   const t = useText('sales');
   const format = useFormat();
   const save = useSave();
@@ -50,7 +45,7 @@ export function SplitSheet({ split, onApply, onClose }: SplitSheetProps) {
   const [shouldResplit, setShouldResplit] = useState(false);
   const [invalidShareTotal, setInvalidShareTotal] = useState<Decimal | null>(null);
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(splitSchema),
+    resolver: zodResolver(splitFormSchema),
     defaultValues: {
       shares: channels.map(({ id }) => split.shares[id] ?? ''),
       openDayCount: split.openDayCount,
@@ -66,8 +61,7 @@ export function SplitSheet({ split, onApply, onClose }: SplitSheetProps) {
       const feedback = { message: t('split.resplitDone'), hasUndo: true };
       if (!(await save((records) => createResplitChanges(getCosting(records), shares), feedback))) return;
     }
-    onApply({ shares, openDayCount: values.openDayCount });
-    onClose();
+    if (await onSave({ shares, openDayCount: values.openDayCount })) onClose();
   });
 
   async function closeSheet() {
