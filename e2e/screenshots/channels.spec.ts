@@ -87,3 +87,22 @@ test('the matrix of 1,000 items in 6 channels', async ({ app }) => {
   await app.press(app.t('sales:title'));
   await captureScreen(app, '18-expected-sales-large');
 });
+
+test('the empty states of a new business', async ({ app }) => {
+  await app.open({ now: NOW });
+  await app.press(app.t('shell:onboarding.start'));
+  await app.fill(app.t('shell:business.name'), 'Dallah');
+  await app.press(app.t('shell:businessTypes.food'));
+  await app.press(app.t('continue'));
+  await app.press(app.t('shell:countries.KW'));
+  await app.press(app.t('shell:onboarding.finish'));
+  await openSection(app, app.t('items:tab.fixed'));
+  await captureScreen(app, '19-no-fixed-costs');
+  await openSection(app, app.t('terms.channels'));
+  await captureScreen(app, '20-first-channel');
+  await app.press(app.t('channels:matrix.title'));
+  await captureScreen(app, '21-empty-matrix');
+  await app.press(app.t('back'));
+  await app.press(app.t('sales:title'));
+  await captureScreen(app, '22-empty-expected-sales');
+});

@@ -22,6 +22,8 @@ export interface GridAmount {
   /** Shown under the input. */
   note?: string;
   savedText: string;
+  /** The value that counts while the input is empty. */
+  placeholder?: string;
   rule: DecimalRule;
   onSave: (value: string | null) => Promise<boolean>;
 }
@@ -30,6 +32,8 @@ interface AmountGridRowProps {
   title: string;
   subtitle?: string;
   amounts: readonly GridAmount[];
+  /** The most inputs that any row of the list has, so that all rows get the same columns. */
+  maxAmountCount?: number;
   /** Shown under the inputs. */
   children?: ReactNode;
 }
@@ -43,7 +47,7 @@ function GridInput({ amount, className }: { amount: GridAmount; className: strin
           {amount.caption}
         </Text>
       )}
-      <AmountInput label={amount.label} placeholder="–" {...inputProps} />
+      <AmountInput label={amount.label} placeholder={amount.placeholder ?? '–'} {...inputProps} />
       {errorText !== undefined && <FieldError message={errorText} />}
       {amount.note !== undefined && (
         <Text variant="compact" weight="semibold" color="primary">
@@ -55,9 +59,15 @@ function GridInput({ amount, className }: { amount: GridAmount; className: strin
 }
 
 /** One record's row in a list of numbers that save as they are typed. Inputs wrap, so nothing scrolls sideways. */
-export function AmountGridRow({ title, subtitle, amounts, children }: AmountGridRowProps) {
+export function AmountGridRow({
+  title,
+  subtitle,
+  amounts,
+  maxAmountCount = amounts.length,
+  children,
+}: AmountGridRowProps) {
   const hasThreeColumns =
-    useWindowDimensions().width >= THREE_COLUMN_MIN_WIDTH && (amounts.length === 3 || amounts.length > 4);
+    useWindowDimensions().width >= THREE_COLUMN_MIN_WIDTH && (maxAmountCount === 3 || maxAmountCount > 4);
   const isInline = amounts.length === 1 && amounts[0]?.caption === undefined;
   const columnClassName = hasThreeColumns ? 'w-1/3' : 'w-1/2';
   return (

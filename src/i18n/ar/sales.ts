@@ -21,6 +21,7 @@ export const sales = {
     message: 'نعتمد رقم ذلك الشهر حيثما وُجد، وتراه تحت الخانة. أما تقديراتك فتغطي الباقي.',
     open: 'افتح {{month}}',
     units: '{{month}}: {{units}}',
+    monthlyUnits: '{{units}} طوال {{month}}',
   },
   split: {
     title: 'التوزيع على قنوات البيع',

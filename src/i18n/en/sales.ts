@@ -18,6 +18,7 @@ export const sales = {
       'Where that month has a figure, it is used and shown under the box. Your estimates cover the rest.',
     open: 'Open {{month}}',
     units: '{{month}}: {{units}}',
+    monthlyUnits: '{{units}} in all of {{month}}',
   },
   split: {
     title: 'Split between channels',

@@ -102,7 +102,6 @@ export function ChannelEditorScreen({ navigation, route }: ScreenProps<'ChannelE
             name="fees.usageFactor"
             label={t('editor.usageFactor')}
             hint={t('editor.usageFactorHint')}
-            suffix="×"
           />
         )}
       </Card>

@@ -14,13 +14,19 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { useDeleteChannel } from './useDeleteChannel';
 
-export function ChannelRow({ summary }: { summary: ChannelSummary }) {
+interface ChannelRowProps {
+  summary: ChannelSummary;
+  /** An item with an incomplete cost is expected to sell here. */
+  isProfitUpperBound: boolean;
+}
+
+export function ChannelRow({ summary, isProfitUpperBound }: ChannelRowProps) {
   const t = useText('channels');
   const tCommon = useText('common');
   const format = useFormat();
   const navigation = useAppNavigation();
   const deleteChannel = useDeleteChannel();
-  const { channel, lossCellCount, incompleteCellCount, expectedUnits, monthlyProfit } = summary;
+  const { channel, lossCellCount, expectedUnits, monthlyProfit } = summary;
 
   const terms = [
     (channel.kind === 'category' || !toBig(channel.usageFactor).eq(1)) &&
@@ -42,11 +48,9 @@ export function ChannelRow({ summary }: { summary: ChannelSummary }) {
   );
   const profit = (
     <>
-      <MoneyText amount={monthlyProfit} isSigned color={incompleteCellCount > 0 ? 'warning' : undefined} />
+      <MoneyText amount={monthlyProfit} isSigned color={isProfitUpperBound ? 'warning' : undefined} />
       <Text variant="caption" color="secondary" align="end">
-        {incompleteCellCount > 0
-          ? t('list.mayBeLower')
-          : t('list.units', { units: format.number(expectedUnits) })}
+        {isProfitUpperBound ? t('list.mayBeLower') : t('list.units', { units: format.number(expectedUnits) })}
       </Text>
     </>
   );

@@ -6,6 +6,7 @@ import { RowGroup, SectionLabel } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { summarizeChannels } from '@/domain/costing';
+import { isZero } from '@/domain/decimal';
 import { useFormat } from '@/i18n/FormatProvider';
 import { useText } from '@/i18n/LocaleProvider';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -21,6 +22,9 @@ export function ChannelsSection() {
   const { requireAccess } = useTierGate();
   const costing = useCosting();
   const summaries = useMemo(() => summarizeChannels(costing), [costing]);
+  const incompleteSoldCells = costing
+    .listCells()
+    .filter((cell) => cell.isIncomplete && !isZero(cell.expectedUnits));
   const { hasExpectedSales, expectedUnits } = costing.getProjection();
 
   function addChannel() {
@@ -35,7 +39,11 @@ export function ChannelsSection() {
       />
       <RowGroup>
         {summaries.map((summary) => (
-          <ChannelRow key={summary.channel.id} summary={summary} />
+          <ChannelRow
+            key={summary.channel.id}
+            summary={summary}
+            isProfitUpperBound={incompleteSoldCells.some((cell) => cell.channel.id === summary.channel.id)}
+          />
         ))}
       </RowGroup>
       <Button variant="dashed" icon="plus" label={t('list.add')} onPress={addChannel} />

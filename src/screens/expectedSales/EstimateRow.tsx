@@ -2,7 +2,7 @@ import { useSave } from '@/components/business/useSave';
 import { AmountGridRow, type GridAmount } from '@/components/forms/AmountGridRow';
 import { convertDailyToMonthly, convertMonthlyToDaily } from '@/domain/calculators';
 import { createEstimateChanges, type Cell, type ItemSummary } from '@/domain/costing';
-import { roundToPlaces, toStoredDecimal } from '@/domain/decimal';
+import { roundToPlaces, sumBy, toStoredDecimal } from '@/domain/decimal';
 import { FIELD_RULES } from '@/domain/validation';
 import { useFormat } from '@/i18n/FormatProvider';
 import { useText } from '@/i18n/LocaleProvider';
@@ -32,12 +32,12 @@ export function EstimateRow({ summary, mode, split: { shares, openDayCount } }: 
   const { item, cells } = summary;
   const monthlyTotal = sumItemEstimates(records, summary);
 
-  function describeBasis(basisCells: readonly Cell[], units: Cell['expectedUnits']): string | undefined {
-    if (!basisMonth || basisCells.every((cell) => cell.unitsSource !== 'basisMonth')) return undefined;
-    return t('basis.units', {
-      month: format.monthName(basisMonth.monthId, 'short'),
-      units: format.number(units),
-    });
+  function describeBasis(describedCells: readonly Cell[]): string | undefined {
+    const basisCells = describedCells.filter((cell) => cell.unitsSource === 'basisMonth');
+    if (!basisMonth || basisCells.length === 0) return undefined;
+    const units = format.number(sumBy(basisCells, (cell) => cell.expectedUnits));
+    const month = format.monthName(basisMonth.monthId, 'short');
+    return t(mode === 'day' ? 'basis.monthlyUnits' : 'basis.units', { month, units });
   }
 
   function createCellAmount(cell: Cell): GridAmount {
@@ -45,7 +45,7 @@ export function EstimateRow({ summary, mode, split: { shares, openDayCount } }: 
       id: cell.id,
       label: t('cellLabel', { item: item.name, channel: cell.channel.name }),
       caption: cell.channel.name,
-      note: describeBasis([cell], cell.expectedUnits),
+      note: describeBasis([cell]),
       savedText: records.salesEstimates.get(cell.id)?.unitCount ?? '',
       rule: FIELD_RULES.unitCount,
       onSave: (value) => save((current) => createEstimateChanges(current, item.id, cell.channel.id, value)),
@@ -61,7 +61,7 @@ export function EstimateRow({ summary, mode, split: { shares, openDayCount } }: 
     return {
       id: item.id,
       label: item.name,
-      note: describeBasis(cells, summary.expectedUnits),
+      note: describeBasis(cells),
       savedText: total ? toStoredDecimal(total) : '',
       rule: isDaily ? DAILY_UNIT_RULE : FIELD_RULES.unitCount,
       onSave(value) {
@@ -89,6 +89,7 @@ export function EstimateRow({ summary, mode, split: { shares, openDayCount } }: 
     <AmountGridRow
       title={item.name}
       subtitle={describeTotal()}
+      maxAmountCount={records.channels.size}
       amounts={mode === 'cell' ? cells.map(createCellAmount) : [createTotalAmount()]}
     />
   );

@@ -10,6 +10,7 @@ import { createExcludeMonthChanges, createReopenMonthChanges, getMonthResult } f
 import { useFormat } from '@/i18n/FormatProvider';
 import { useText } from '@/i18n/LocaleProvider';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useFocusedValue } from '@/screens/planning/useFocusedValue';
 import { useCosting } from '@/stores/useCosting';
 import { useCurrentMonthId } from '@/stores/useRecords';
 
@@ -28,7 +29,7 @@ export function ClosedMonth({ monthId, trend }: { monthId: string; trend: ReactN
   const save = useSave();
   const { choose } = useDialog();
   const { requireAccess } = useTierGate();
-  const costing = useCosting();
+  const costing = useFocusedValue(useCosting());
   const result = useMemo(() => getMonthResult(costing, monthId), [costing, monthId]);
   const nextMonthId = findNextOpenMonthId(costing.records, monthId, useCurrentMonthId());
 

@@ -9,6 +9,7 @@ import { getMonthData, listChannelSales, sumPurchaseAmounts } from '@/domain/mon
 import { useFormat } from '@/i18n/FormatProvider';
 import { useText } from '@/i18n/LocaleProvider';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useFocusedValue } from '@/screens/planning/useFocusedValue';
 import { useRecords } from '@/stores/useRecords';
 
 import { STEP_ICONS } from './entry/steps';
@@ -18,7 +19,7 @@ function EntryProgress({ monthId }: { monthId: string }) {
   const t = useText('months');
   const format = useFormat();
   const navigation = useAppNavigation();
-  const records = useRecords();
+  const records = useFocusedValue(useRecords());
   const { saleLines, channelIncomes, purchaseLines } = getMonthData(records, monthId);
   const channels = useMemo(() => listChannelSales(records, monthId), [records, monthId]);
   const steps = [

@@ -28,13 +28,19 @@ function EntrySteps({ monthId, initialStep }: { monthId: string; initialStep: En
   const t = useText('months');
   const save = useSave();
   const [step, setStep] = useState(initialStep);
+  const request = { kind: 'month', monthId } as const;
+  const hasAccess = useTierGate().hasAccess(request);
+  // Clearing an earlier month's only figure, to type it again, must not lock the free tier out of it.
+  const [wasAllowed] = useState(hasAccess);
+  const isAllowed = wasAllowed || hasAccess;
 
   // Only stored income counts, so the prefilled amounts are stored by whichever way the owner gets past them.
   useEffect(() => {
-    if (step === 'purchases' || step === 'review')
-      void save((records) => createPrefillIncomeChanges(records, monthId));
-  }, [step, monthId, save]);
+    if (!isAllowed || step === 'units' || step === 'income') return;
+    void save((records) => createPrefillIncomeChanges(records, monthId));
+  }, [isAllowed, step, monthId, save]);
 
+  if (!isAllowed) return <LockedFeature request={request} />;
   return (
     <>
       <StepTabs step={step} onSelect={setStep} />
@@ -55,7 +61,6 @@ export function MonthEntryScreen({ route }: ScreenProps<'MonthEntry'>) {
   const format = useFormat();
   const openTab = useOpenTab();
   const records = useRecords();
-  const { hasAccess } = useTierGate();
   const header = <EditorHeader title={format.month(monthId)} />;
 
   function renderBody() {
@@ -69,7 +74,6 @@ export function MonthEntryScreen({ route }: ScreenProps<'MonthEntry'>) {
         />
       );
     }
-    if (!hasAccess({ kind: 'month', monthId })) return <LockedFeature request={{ kind: 'month', monthId }} />;
     return <EntrySteps key={monthId} monthId={monthId} initialStep={step} />;
   }
 

@@ -14,7 +14,7 @@ import { useText } from '@/i18n/LocaleProvider';
 import { useServices } from '@/stores/StoresProvider';
 import { useRecords } from '@/stores/useRecords';
 
-import { createPacksChanges, type PurchaseEntry } from './purchaseEntries';
+import { createPacksChanges, hasTypedAmount, type PurchaseEntry } from './purchaseEntries';
 import type { PurchaseAmounts } from './usePurchaseAmounts';
 
 interface EntryProps {
@@ -69,6 +69,9 @@ export function MaterialPurchaseRow({ entry, amounts, material }: EntryProps & {
   const { createId } = useServices();
   const { name, packPrice } = material;
   const size = format.quantity(material.packSize, material.packUnit);
+  // A prefilled amount is a placeholder: it arrives after Next has focused the input, and must not join what is typed.
+  const isPrefilled = entry.line !== null && !hasTypedAmount(material, entry.line);
+  const amountText = amounts.formatAmount(entry);
   return (
     <AmountGridRow
       title={name}
@@ -86,7 +89,8 @@ export function MaterialPurchaseRow({ entry, amounts, material }: EntryProps & {
           id: 'amount',
           label: t('purchases.paidLabel', { name }),
           caption: t(amounts.includesVat ? 'purchases.paidWithVat' : 'purchases.paid'),
-          savedText: amounts.formatAmount(entry),
+          savedText: isPrefilled ? '' : amountText,
+          placeholder: isPrefilled && amountText !== '' ? format.money(amountText) : undefined,
           rule: FIELD_RULES.income,
           onSave: (amount) => amounts.saveAmount(entry, amount),
         },

@@ -116,11 +116,11 @@ export function ReviewStep({
             action={{ label: t('reopen.useTodaysTerms'), onPress: applyTodaysTerms }}
           />
         )}
-        <BreakdownCard result={result} />
         {hasDaysLeft && <Banner icon="calendar-clock-outline" message={t('review.notOver', { month })} />}
         <RowGroup>
           <ExclusionSwitch value={isExcludedFromBasis} onChange={setIsExcludedFromBasis} />
         </RowGroup>
+        <BreakdownCard result={result} />
         <MaterialGapCard result={result} />
       </ScrollBody>
       <NextStepButton label={t('review.close', { month })} onPress={() => void closeMonth()} />

@@ -110,7 +110,12 @@ export function UnitsStep({ monthId }: { monthId: string }) {
       }
       renderItem={({ item: row, index }) => (
         <RowGroupSlice isFirst={index === 0} isLast={index === matches.length - 1}>
-          <AmountGridRow key={row.itemId} title={row.itemName} amounts={row.entries.map(createAmount)} />
+          <AmountGridRow
+            key={row.itemId}
+            title={row.itemName}
+            amounts={row.entries.map(createAmount)}
+            maxAmountCount={costing.channels.length}
+          />
         </RowGroupSlice>
       )}
     />

@@ -54,6 +54,11 @@ function calculatePrefill(material: Material | null, packs: string | null): stri
   return toStoredDecimal((material && packs !== null && calculatePurchaseAmount(material, packs)) || ZERO);
 }
 
+/** Whether the line's amount differs from packs × the material's price. */
+export function hasTypedAmount(material: Material | null, line: PurchaseLine): boolean {
+  return !toBig(line.amount).eq(calculatePrefill(material, line.packs));
+}
+
 function createLineChanges(
   entry: PurchaseEntry,
   line: PurchaseLine | null,
@@ -77,9 +82,8 @@ export function createPacksChanges(
 ): RecordChange[] {
   const line = findCurrentLine(records, entry);
   const packs = typedPacks === null || isZero(toBig(typedPacks)) ? null : typedPacks;
-  const hasTypedAmount =
-    line !== null && !toBig(line.amount).eq(calculatePrefill(entry.material, line.packs));
-  const amount = hasTypedAmount ? line.amount : calculatePrefill(entry.material, packs);
+  const amount =
+    line && hasTypedAmount(entry.material, line) ? line.amount : calculatePrefill(entry.material, packs);
   return createLineChanges(entry, line, { packs, amount }, newId);
 }
 

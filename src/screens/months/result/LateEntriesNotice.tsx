@@ -4,6 +4,7 @@ import { Banner } from '@/components/ui/Banner';
 import { listLateEntries, type LateEntry } from '@/domain/months';
 import { useFormat } from '@/i18n/FormatProvider';
 import { useText } from '@/i18n/LocaleProvider';
+import { useFocusedValue } from '@/screens/planning/useFocusedValue';
 import { useRecords } from '@/stores/useRecords';
 
 const MAX_LISTED_COUNT = 4;
@@ -12,7 +13,7 @@ const MAX_LISTED_COUNT = 4;
 export function LateEntriesNotice({ monthId, onReopen }: { monthId: string; onReopen: () => void }) {
   const t = useText('months');
   const format = useFormat();
-  const records = useRecords();
+  const records = useFocusedValue(useRecords());
   const entries = useMemo(() => listLateEntries(records, monthId), [records, monthId]);
   if (entries.length === 0) return null;
 

@@ -2,10 +2,11 @@ import type Big from 'big.js';
 import { Fragment } from 'react';
 import { Pressable, View } from 'react-native';
 import { Line, Rect } from 'react-native-svg';
-import { VictoryBar } from 'victory-native';
+import { Bar, VictoryBar } from 'victory-native';
 
 import { ChartFrame, type Plot } from '@/components/charts/ChartFrame';
 import { CHART_LABEL_HEIGHT, ChartLabel } from '@/components/charts/ChartLabel';
+import { DecorativePath } from '@/components/charts/chartShapes';
 import { playSelectionHaptic } from '@/components/ui/haptics';
 import { Pager, PageSwipeArea, usePage, type Page } from '@/components/ui/Pager';
 import { divide } from '@/domain/decimal';
@@ -19,6 +20,7 @@ import { getValueDomain, type TrendMetric } from './trendScale';
 const CHART_HEIGHT = 180;
 const OVERVIEW_HEIGHT = 40;
 const BAR_WIDTH = 32;
+const BAR_SHAPE = <Bar pathComponent={<DecorativePath />} />;
 const UNSELECTED_OPACITY = 0.5;
 const CHART_PADDING = { top: CHART_LABEL_HEIGHT + 6, bottom: CHART_LABEL_HEIGHT + 8 };
 // Labels are shortened from these magnitudes on, so that each fits its column.
@@ -27,13 +29,13 @@ const LABEL_SCALES = [
   { key: 'thousands', from: '10000', divisor: '1000' },
 ] as const;
 
-interface Bar {
+interface BarDatum {
   x: number;
   y: number;
   opacity: number;
 }
 
-function BarSeries({ plot, bars, barWidth }: { plot: Plot; bars: Bar[]; barWidth: number }) {
+function BarSeries({ plot, bars, barWidth }: { plot: Plot; bars: BarDatum[]; barWidth: number }) {
   const { colors } = useTheme();
   const zeroY = plot.scaleY(0);
   return (
@@ -42,12 +44,13 @@ function BarSeries({ plot, bars, barWidth }: { plot: Plot; bars: Bar[]; barWidth
       <VictoryBar
         {...plot.seriesProps}
         data={bars}
+        dataComponent={BAR_SHAPE}
         barWidth={barWidth}
         cornerRadius={{ top: barWidth / 5 }}
         style={{
           data: {
-            fill: ({ datum }) => ((datum as Bar).y < 0 ? colors.loss : colors.primary),
-            fillOpacity: ({ datum }) => (datum as Bar).opacity,
+            fill: ({ datum }) => ((datum as BarDatum).y < 0 ? colors.loss : colors.primary),
+            fillOpacity: ({ datum }) => (datum as BarDatum).opacity,
           },
         }}
       />
