@@ -6,6 +6,7 @@ const BASE_STYLES = `
   html[dir='rtl'] .text-left { text-align: right !important; }
   html[dir='rtl'] .text-right { text-align: left !important; }
   html[dir='rtl'] [role='slider'] { direction: rtl; }
+  textarea { field-sizing: content; }
   * { outline: none; }
   div:has(> [role='switch']) > div:nth-child(2) { background-color: white !important; }
   * { scrollbar-width: none; }
