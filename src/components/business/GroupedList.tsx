@@ -1,4 +1,5 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { RowGroupSlice, SectionLabel } from '@/components/ui/Card';
 import { List } from '@/components/ui/List';
@@ -7,6 +8,8 @@ export interface ListGroup<Value> {
   title: string;
   /** A column caption. */
   detail?: string;
+  /** Drawn in place of the title and the detail. */
+  heading?: ReactElement;
   values: readonly Value[];
 }
 
@@ -54,11 +57,11 @@ export function GroupedList<Value>(props: GroupedListProps<Value>) {
       ListEmptyComponent={emptyState}
       renderItem={({ item: entry }) =>
         entry.type === 'label' ? (
-          <SectionLabel
-            title={entry.group.title}
-            detail={entry.group.detail}
-            className={entry.isFirst ? 'pb-2 pt-0' : 'pb-2 pt-4'}
-          />
+          <View className={entry.isFirst ? 'pb-2 pt-0' : 'pb-2 pt-4'}>
+            {entry.group.heading ?? (
+              <SectionLabel title={entry.group.title} detail={entry.group.detail} className="pt-0" />
+            )}
+          </View>
         ) : (
           <RowGroupSlice isFirst={entry.isFirst} isLast={entry.isLast}>
             {renderRow(entry.value)}

@@ -16,22 +16,22 @@ describe('createRankScale', () => {
 
 describe('positionLabels', () => {
   it('puts a label before a dot at the end edge', () => {
-    const [label] = positionLabels([{ text: 'Latte', x: 150, y: 50 }], BOUNDS);
+    const [label] = positionLabels([{ id: 'latte', text: 'Latte', x: 150, y: 50 }], BOUNDS);
 
     expect(label.anchor).toBe('end');
   });
 
   it('does not cover the next dot', () => {
     const dots = [
-      { text: 'Latte', x: 70, y: 50 },
-      { text: 'Mocha', x: 90, y: 50 },
+      { id: 'latte', text: 'Latte', x: 70, y: 50 },
+      { id: 'mocha', text: 'Mocha', x: 90, y: 50 },
     ];
 
     expect(positionLabels(dots, BOUNDS).map((label) => label.anchor)).toEqual(['end', 'start']);
   });
 
   it('leaves out the later label when only one fits', () => {
-    const dots = ['Latte', 'Mocha'].map((text) => ({ text, x: 8, y: 9 }));
+    const dots = ['Latte', 'Mocha'].map((text) => ({ id: text, text, x: 8, y: 9 }));
 
     const labels = positionLabels(dots, { ...BOUNDS, height: 18 });
 

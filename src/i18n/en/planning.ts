@@ -70,7 +70,7 @@ export const planning = {
     title: 'What if prices rise?',
     shortTitle: 'What if',
     purpose: 'Then see what would turn to a loss if your suppliers raised their prices.',
-    net: 'Expected net after the rise',
+    net: 'Expected net after the rise, {{currency}}',
     change: 'Change',
     incomplete: 'May be lower: some costs are incomplete',
     addSales: 'Enter expected sales to see the net',

@@ -23,11 +23,11 @@ interface RiseControlProps {
 export function RiseControl({ risePct, onChange }: RiseControlProps) {
   const t = useText('planning');
   const format = useFormat();
-  // The slider is uncontrolled, so a button moves its thumb by remounting it.
+  // The slider is uncontrolled: a new initialValue moves its thumb, and the same one again needs a remount.
   const [slider, setSlider] = useState({ key: 0, initialValue: risePct });
 
   function moveThumb(value: number) {
-    setSlider({ key: slider.key + 1, initialValue: value });
+    setSlider({ key: value === slider.initialValue ? slider.key + 1 : slider.key, initialValue: value });
     onChange(value);
   }
 

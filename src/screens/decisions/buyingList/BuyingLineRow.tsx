@@ -47,19 +47,23 @@ export const BuyingLineRow = memo(function BuyingLineRow({ line, isChecked, onTo
         >
           {material.name}
         </Text>
-        <Text variant="caption" color={color}>
-          {describePacks(line, t, format)}
-        </Text>
+        <View className="flex-row flex-wrap gap-x-2">
+          <Text variant="caption" color={color} className="shrink">
+            {describePacks(line, t, format)}
+          </Text>
+          <Text variant="caption" color="secondary" className="shrink">
+            {t('buying.required', {
+              quantity: format.quantity(requiredQuantity.value, requiredQuantity.unit),
+            })}
+          </Text>
+        </View>
       </View>
       <View className="max-w-[45%] items-end">
         {cost ? (
-          <MoneyText amount={cost} color={color} />
+          <MoneyText amount={cost} variant="control" color={color} />
         ) : (
           <Badge label={t('buying.noPrice')} tone="loss" className="self-end" />
         )}
-        <Text variant="caption" color="secondary" align="end">
-          {t('buying.required', { quantity: format.quantity(requiredQuantity.value, requiredQuantity.unit) })}
-        </Text>
       </View>
     </Pressable>
   );

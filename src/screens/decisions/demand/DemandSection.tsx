@@ -30,6 +30,24 @@ interface DemandRow {
   quadrant: Quadrant;
 }
 
+function QuadrantAdvice({ quadrant }: { quadrant: Quadrant }) {
+  const t = useText('decisions');
+  const { tone, icon } = QUADRANT_STYLES[quadrant];
+  return (
+    <>
+      <View className="flex-row items-center gap-2">
+        <Icon name={icon} size={18} color={tone} />
+        <Text role="heading" weight="semibold" color={tone} className="flex-1">
+          {t(`demand.${quadrant}.name`)}
+        </Text>
+      </View>
+      <Text variant="caption" color="secondary">
+        {t(`demand.${quadrant}.advice`)}
+      </Text>
+    </>
+  );
+}
+
 function ItemRow({ summary, quadrant }: DemandRow) {
   const t = useText('decisions');
   const format = useFormat();
@@ -66,7 +84,7 @@ function DemandList({ quadrants }: { quadrants: Quadrants }) {
     const summaries = entries.filter((entry) => entry.quadrant === quadrant).map((entry) => entry.summary);
     return {
       title: t(`demand.${quadrant}.name`),
-      detail: t(`demand.${quadrant}.advice`),
+      heading: <QuadrantAdvice quadrant={quadrant} />,
       values: sortItemSummaries(summaries, sortKey).map((summary) => ({ summary, quadrant })),
     };
   });

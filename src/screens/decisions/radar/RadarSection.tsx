@@ -35,17 +35,19 @@ function RadarRow({ entry }: { entry: RadarEntry }) {
       icon={isRise(entry) ? 'trending-up' : 'trending-down'}
       tone={isRise(entry) ? 'loss' : 'profit'}
       title={entry.material.name}
-      subtitle={t('radar.change', {
-        oldPrice: format.money(entry.baselinePrice.amount),
-        newPrice: format.money(entry.currentPrice.amount),
-        perUnit: t(`perUnit.${entry.currentPrice.unit}`),
-      })}
-      trailing={
-        <>
-          <MoneyText amount={entry.monthlyImpact} isSigned />
-          <PriceChangeBadge changePct={entry.changePct} className="self-end" />
-        </>
+      subtitle={
+        <View className="gap-1">
+          <Text variant="caption" color="secondary">
+            {t('radar.change', {
+              oldPrice: format.money(entry.baselinePrice.amount),
+              newPrice: format.money(entry.currentPrice.amount),
+              perUnit: t(`perUnit.${entry.currentPrice.unit}`),
+            })}
+          </Text>
+          <PriceChangeBadge changePct={entry.changePct} />
+        </View>
       }
+      trailing={<MoneyText amount={entry.monthlyImpact} variant="control" isSigned />}
       onPress={() => navigate('PriceHistory', { materialId: entry.material.id })}
     />
   );
