@@ -98,6 +98,7 @@ export const TYPE_SCALE = {
   footnote: { fontSize: 12, lineHeight: 18, maxScale: 2 },
   control: { fontSize: 15, lineHeight: 22, maxScale: 1.3 },
   compact: { fontSize: 12, lineHeight: 18, maxScale: 1.3 },
+  chart: { fontSize: 12, lineHeight: 18, maxScale: 1 },
 };
 
 export type TextVariant = keyof typeof TYPE_SCALE;

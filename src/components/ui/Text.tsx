@@ -12,6 +12,7 @@ const VARIANT_CLASSES: Record<TextVariant, string> = {
   footnote: 'text-footnote',
   control: 'text-control',
   compact: 'text-compact',
+  chart: 'text-chart',
 };
 
 const WEIGHT_CLASSES = { regular: 'font-regular', semibold: 'font-semibold', bold: 'font-bold' };
