@@ -1,4 +1,5 @@
 import { fetchEntitlement, verifyPurchase } from '@/api/billingCalls';
+import { AI_CONSENT_ID } from '@/domain/records';
 import { buildChanges, buildChannel, buildFixedCost, buildItem, buildSalesEstimate } from '@testing/builders';
 import type { TestDevice } from '@testing/testDevice';
 
@@ -100,7 +101,11 @@ test('a cancelled or failed purchase changes nothing', async ({ app }) => {
 });
 
 test('a trial unlocks every paid screen, on a second device too', async ({ app, secondApp }) => {
-  const { email } = await createAccount(1);
+  const { email, device } = await createAccount(1);
+  // Without consent, its sheet would cover the unlocked AI screens.
+  const payload = { granted: true, grantedAt: new Date().toISOString() };
+  await device.save([{ action: 'put', type: 'aiConsent', id: AI_CONSENT_ID, payload }]);
+  await device.sync.syncNow();
   await Promise.all([openAccount(app, email), openAccount(secondApp, email)]);
   expect(await listLockedScreens(secondApp)).toEqual([
     'breakEven',
