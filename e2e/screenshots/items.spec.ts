@@ -114,3 +114,18 @@ test('a new service business', async ({ app }) => {
   await app.page.getByTestId('unit-cost').waitFor();
   await captureScreen(app, 'c7-detail-unpriced');
 });
+
+test('sorting, faults and the archive', async ({ app, page }) => {
+  await app.open({ caseName: 'edge-cases', now: NOW });
+  await app.openTab('Costing');
+  await app.press(app.t('items:sort.current', { order: app.t('items:sort.profit') }));
+  await captureScreen(app, 'd1-sort');
+  await app.press(app.t('items:sort.name'));
+
+  await captureScreen(app, 'd2-list-faults');
+  await openItem(app, 'Archived');
+  await captureScreen(app, 'd3-detail-archived');
+  await app.press(app.t('back'));
+  await page.getByRole('searchbox').fill('Saffron');
+  await captureScreen(app, 'd4-no-matches');
+});

@@ -124,7 +124,7 @@ const MaterialRow = memo(function MaterialRow({ material }: { material: Material
           trailing={
             <>
               <MoneyText amount={price.amount} />
-              <Text variant="caption" color="secondary" align="end">
+              <Text variant="compact" color="secondary" align="end">
                 {tItems(`perUnit.${price.unit}`)}
               </Text>
             </>

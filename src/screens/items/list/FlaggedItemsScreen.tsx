@@ -135,7 +135,7 @@ function LossRow({ cell }: { cell: Cell }) {
         <>
           <MoneyText amount={cell.unitProfit} isSigned />
           {!isZero(cell.expectedUnits) && (
-            <Text variant="caption" color="secondary" align="end">
+            <Text variant="compact" color="secondary" align="end">
               {t('list.unitsPerMonth', { units: format.signedMoney(cell.monthlyProfit) })}
             </Text>
           )}

@@ -97,7 +97,7 @@ function ItemFigures({ summary }: { summary: ItemSummary }) {
 
 function Caption({ text }: { text: string }) {
   return (
-    <Text variant="caption" color="secondary" align="end">
+    <Text variant="compact" color="secondary" align="end">
       {text}
     </Text>
   );
