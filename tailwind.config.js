@@ -18,7 +18,8 @@ module.exports = {
       black: '#000000',
       ...mapValues(getColors('light', 'teal'), (_color, name) => `var(--color-${name})`),
     },
-    fontSize: mapValues(TYPE_SCALE, ({ fontSize, lineHeight }) => [`${fontSize}px`, `${lineHeight}px`]),
+    fontSize: mapValues(TYPE_SCALE, ({ fontSize }) => `${fontSize}px`),
+    lineHeight: mapValues(TYPE_SCALE, ({ lineHeight }) => `${lineHeight}px`),
     extend: {
       fontFamily: FONT_FAMILIES,
       borderRadius: { control: '12px', card: '16px', sheet: '24px' },

@@ -1,3 +1,5 @@
+import { Dimensions } from 'react-native';
+
 import { TYPE_SCALE } from '@/theme/tokens';
 
 // A native Text aligns left and right by the layout direction, and a native slider draws itself inverted.
@@ -17,7 +19,8 @@ function createFontScaleStyles(fontScale: number): string {
   return Object.entries(TYPE_SCALE)
     .map(([variant, { fontSize, lineHeight, maxScale }]) => {
       const scale = Math.min(fontScale, maxScale);
-      return `.text-${variant} { font-size: ${fontSize * scale}px !important; line-height: ${lineHeight * scale}px !important; }`;
+      return `.text-${variant} { font-size: ${fontSize * scale}px !important; }
+        .leading-${variant} { line-height: ${lineHeight * scale}px !important; }`;
     })
     .join('\n');
 }
@@ -26,4 +29,6 @@ export function installPreviewStyles(fontScale: number): void {
   const style = document.createElement('style');
   style.textContent = BASE_STYLES + createFontScaleStyles(fontScale);
   document.head.append(style);
+  // react-native-web reports a constant 1 and has no setter.
+  Dimensions.get('window').fontScale = fontScale;
 }

@@ -31,7 +31,8 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer direction={direction} theme={theme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {/* The back swipe starts at the edge only, because rows and the price matrix take sideways drags. */}
+      <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
         {hasBusiness ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { TAB_ROLE } from '@/components/ui/accessibility';
 import { playSelectionHaptic } from '@/components/ui/haptics';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -27,7 +28,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     const color = isSelected ? 'primary' : 'secondary';
     return (
       <Pressable
-        role="tab"
+        role={TAB_ROLE}
         aria-selected={isSelected}
         onPress={() => {
           playSelectionHaptic();

@@ -49,7 +49,8 @@ export function useSave(): (input: SaveInput, feedback?: SaveFeedback) => Promis
       const { save } = recordStore.getState();
       return guardWrite(
         save(input).then((inverseChanges) => {
-          if (!feedback) return;
+          // A repeated tap changes nothing, and must not replace the first tap's Undo.
+          if (!feedback || (feedback.hasUndo && inverseChanges.length === 0)) return;
           const undoAction = { label: t('undo'), onPress: () => void guardWrite(save(inverseChanges)) };
           showToast({ message: feedback.message, action: feedback.hasUndo ? undoAction : undefined });
         }),

@@ -1,5 +1,6 @@
 import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { Pressable, type TextInput as NativeTextInput } from 'react-native';
+import { Platform, Pressable, type TextInput as NativeTextInput } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { Field, getInputBoxClasses, type FieldProps } from '@/components/ui/Field';
@@ -13,7 +14,7 @@ import { parseDecimal } from '@/domain/parseDecimal';
 import { localizeDigits } from '@/i18n/digits';
 import { useLocale } from '@/i18n/LocaleProvider';
 
-import { applyPadKey } from './applyPadKey';
+import { applyPadKey, TRAILING_OPERATOR } from './applyPadKey';
 
 export interface AmountInputProps {
   ref?: Ref<{ focus: () => void }>;
@@ -93,14 +94,17 @@ export function AmountInput({
 
   function handleFocus() {
     isUntouched.current = true;
+    // Android leaves the keyboard of the previous text field open, over the pad.
+    if (Platform.OS === 'android') void KeyboardController.dismiss({ keepFocus: true });
     if (inputRef.current) activateInput(inputRef.current);
   }
 
   function handleBlur() {
     if (inputRef.current) deactivateInput(inputRef.current);
     setCaretIndex(null);
-    const result = evaluateExpression(value);
-    if (result !== null) onChangeText(result);
+    const completeText = value.replace(TRAILING_OPERATOR, '');
+    const finalText = evaluateExpression(completeText) ?? completeText;
+    if (finalText !== value) onChangeText(finalText);
     onBlur?.();
   }
 

@@ -1,6 +1,6 @@
 import type { PadKey } from '@/components/ui/numberPad/numberPadController';
 
-const TRAILING_OPERATOR = /[×÷+]$/;
+export const TRAILING_OPERATOR = /[×÷+]$/;
 
 /**
  * Edits `text` as a calculator does, always at its end. While `isUntouched`, the field still holds the value

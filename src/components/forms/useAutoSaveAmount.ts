@@ -1,8 +1,10 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { showToast } from '@/components/ui/Toast';
 import { toNullableStoredDecimal } from '@/domain/decimal';
 import { parseField, type DecimalRule, type FieldError } from '@/domain/validation';
+import { useText } from '@/i18n/LocaleProvider';
 
 import { useFieldErrorText } from './useFieldErrorText';
 
@@ -19,6 +21,7 @@ interface AutoSaveOptions {
  * Text that is invalid or could not be saved stays in the input.
  */
 export function useAutoSaveAmount({ savedText, rule, onSave }: AutoSaveOptions) {
+  const t = useText('common');
   const describeError = useFieldErrorText();
   const [draftText, setDraftText] = useState<string | null>(null);
   const [error, setError] = useState<FieldError | null>(null);
@@ -30,25 +33,40 @@ export function useAutoSaveAmount({ savedText, rule, onSave }: AutoSaveOptions) 
     setError(null);
   }
 
-  async function saveDraft() {
-    const text = unsavedText.current;
-    if (text === null) return;
+  async function saveText(text: string, onInvalid?: (error: FieldError) => void): Promise<boolean> {
     const parsed = parseField(text, rule);
-    if (!parsed.ok) return setError(parsed.error);
-    const isSaved = await onSave(toNullableStoredDecimal(parsed.value));
-    if (!isSaved || unsavedText.current !== text) return;
+    if (parsed.ok) return onSave(toNullableStoredDecimal(parsed.value));
+    onInvalid?.(parsed.error);
+    return false;
+  }
+
+  async function finishEditing() {
+    const text = unsavedText.current;
+    if (text === null || !(await saveText(text, setError)) || unsavedText.current !== text) return;
     unsavedText.current = null;
     setDraftText(null);
   }
 
-  const saveLatestDraft = useEffectEvent(() => void saveDraft());
+  // The draft stays: the owner may come back and type the rest of the number.
+  const saveInBackground = useEffectEvent(() => {
+    if (unsavedText.current !== null) void saveText(unsavedText.current);
+  });
+
+  const saveOnUnmount = useEffectEvent(() => {
+    const text = unsavedText.current;
+    if (text === null) return;
+    void saveText(text, (cause) =>
+      showToast({ outcome: 'error', message: t('notSaved', { text, reason: describeError(cause) }) }),
+    );
+  });
+
   const hasDraft = draftText !== null;
   useEffect(() => {
     if (!hasDraft) return;
-    const subscription = AppState.addEventListener('change', () => saveLatestDraft());
+    const subscription = AppState.addEventListener('change', () => saveInBackground());
     return () => {
       subscription.remove();
-      saveLatestDraft();
+      saveOnUnmount();
     };
   }, [hasDraft]);
 
@@ -56,7 +74,7 @@ export function useAutoSaveAmount({ savedText, rule, onSave }: AutoSaveOptions) 
     inputProps: {
       value: draftText ?? savedText,
       onChangeText: changeText,
-      onBlur: () => void saveDraft(),
+      onBlur: () => void finishEditing(),
       hasError: error !== null,
     },
     errorText: error === null ? undefined : describeError(error),

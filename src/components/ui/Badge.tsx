@@ -22,7 +22,7 @@ export function Badge({ label, tone = 'secondary', icon, className }: BadgeProps
       )}
     >
       {icon && <Icon name={icon} size={14} color={tone} />}
-      <Text variant="footnote" weight="semibold" color={tone} numberOfLines={2} className="shrink">
+      <Text variant="footnote" weight="semibold" color={tone} numberOfLines={3} className="shrink">
         {label}
       </Text>
     </View>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from './accessibility';
 import { mergeClasses } from './mergeClasses';
 import { Text } from './Text';
 
@@ -30,8 +31,9 @@ export function Field({ label, hint, error, className, children }: FieldProps & 
 }
 
 export function FieldError({ message }: { message: string }) {
+  useAnnouncement(message);
   return (
-    <Text role="alert" aria-live="polite" variant="caption" color="loss">
+    <Text role="alert" variant="caption" color="loss">
       {message}
     </Text>
   );

@@ -3,6 +3,7 @@ import { Pressable, Switch, View } from 'react-native';
 
 import { useTheme } from '@/theme/ThemeProvider';
 
+import { useIsLargeText } from './accessibility';
 import { playSelectionHaptic } from './haptics';
 import { Icon, IconCircle, type IconName } from './Icon';
 import { mergeClasses } from './mergeClasses';
@@ -23,9 +24,10 @@ interface RowContentProps {
 }
 
 function RowContent({ title, titleColor, subtitle, icon, tone, trailing }: RowContentProps) {
+  const isLargeText = useIsLargeText();
   return (
     <>
-      {icon && <IconCircle name={icon} tone={tone} />}
+      {icon && !isLargeText && <IconCircle name={icon} tone={tone} />}
       <View className="flex-1">
         <Text weight="semibold" color={titleColor} numberOfLines={3}>
           {title}

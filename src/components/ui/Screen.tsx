@@ -1,7 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTheme } from '@/theme/ThemeProvider';
 
 import { BottomDock } from './BottomDock';
 import { NumberPadProvider } from './numberPad/NumberPadProvider';
@@ -18,15 +21,21 @@ interface ScreenProps {
 }
 
 export function Screen({ header, hasList = false, footer, children }: ScreenProps) {
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   return (
-    <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
+    // A list shrinks above the keyboard. Other content scrolls its focused field into view.
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={hasList}
+      style={{ flex: 1, paddingTop: insets.top, backgroundColor: colors.background }}
+    >
       <NumberPadProvider>
         {header}
         {hasList ? <View className="flex-1">{children}</View> : <ScrollBody>{children}</ScrollBody>}
-        <BottomDock footer={footer} isAboveTabBar={isAboveTabBar} />
+        <BottomDock footer={footer} isAboveTabBar={isAboveTabBar} followsKeyboard={!hasList} />
       </NumberPadProvider>
-    </View>
+    </KeyboardAvoidingView>
   );
 }

@@ -7,6 +7,8 @@ import { PAGE_MARGIN } from '@/theme/tokens';
 import { useInputReveal } from './numberPad/useInputReveal';
 
 const CONTENT_STYLE = { flexGrow: 1, gap: 12, padding: PAGE_MARGIN, paddingTop: 8 };
+// Room for the field's error, and for a footer that rides on the keyboard.
+const KEYBOARD_CLEARANCE = 140;
 
 interface ScrollBodyProps {
   /** A sheet takes its content's height, and moves above the keyboard as a whole. */
@@ -24,7 +26,7 @@ export function ScrollBody({ isInSheet = false, children }: ScrollBodyProps) {
       <KeyboardAwareScrollView
         ref={scrollRef}
         enabled={!isInSheet}
-        bottomOffset={56}
+        bottomOffset={KEYBOARD_CLEARANCE}
         contentContainerStyle={CONTENT_STYLE}
         {...scrollProps}
       >

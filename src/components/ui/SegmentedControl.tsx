@@ -1,5 +1,6 @@
 import { Pressable, View } from 'react-native';
 
+import { TAB_ROLE } from './accessibility';
 import { playSelectionHaptic } from './haptics';
 import { mergeClasses } from './mergeClasses';
 import { Text } from './Text';
@@ -36,7 +37,7 @@ export function SegmentedControl<Value extends string>({
         return (
           <Pressable
             key={option.value}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => {
               playSelectionHaptic();

@@ -1,6 +1,8 @@
 import NativeSlider from '@react-native-community/slider';
-import { View } from 'react-native';
+import { getLocales } from 'expo-localization';
+import { Platform, View } from 'react-native';
 
+import type { Direction } from '@/i18n/bidi';
 import { useDirection } from '@/i18n/LocaleProvider';
 import { useTheme } from '@/theme/ThemeProvider';
 
@@ -14,10 +16,14 @@ interface SliderProps {
   accessibilityLabel: string;
 }
 
+/** The wrapper's `direction` pins the control on Android. On iOS it follows the system's language. */
+function getControlDirection(): Direction {
+  return Platform.OS === 'ios' && getLocales()[0].languageCode === 'ar' ? 'rtl' : 'ltr';
+}
+
 export function Slider({ initialValue, minimumValue = 0, step = 1, onChange, ...props }: SliderProps) {
   const { colors } = useTheme();
   const direction = useDirection();
-  // The native control takes its own direction at launch, so it is pinned and then inverted.
   return (
     <View style={{ direction: 'ltr' }}>
       <NativeSlider
@@ -25,7 +31,7 @@ export function Slider({ initialValue, minimumValue = 0, step = 1, onChange, ...
         minimumValue={minimumValue}
         step={step}
         onValueChange={onChange}
-        inverted={direction === 'rtl'}
+        inverted={direction !== getControlDirection()}
         tapToSeek
         minimumTrackTintColor={colors.primary}
         maximumTrackTintColor={colors.border}

@@ -27,6 +27,7 @@ export function SwipeRow({ actions, children }: { actions: SwipeAction[]; childr
   const towardStart = useDirection() === 'rtl' ? 1 : -1;
   const [isOpen, setIsOpen] = useState(false);
   const revealedWidth = useSharedValue(0);
+  const touchStartX = useSharedValue(0);
   const actionsWidth = actions.length * ACTION_WIDTH;
 
   useEffect(
@@ -38,7 +39,8 @@ export function SwipeRow({ actions, children }: { actions: SwipeAction[]; childr
     .runOnJS(true)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onStart(({ velocityX }) => setIsOpen(velocityX * towardStart > 0));
+    .onBegin(({ absoluteX }) => touchStartX.set(absoluteX))
+    .onStart(({ absoluteX }) => setIsOpen((absoluteX - touchStartX.get()) * towardStart > 0));
 
   const rowStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: revealedWidth.get() * towardStart }],

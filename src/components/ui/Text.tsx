@@ -3,16 +3,16 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { useDirection } from '@/i18n/LocaleProvider';
 import { TYPE_SCALE, type TextVariant } from '@/theme/tokens';
 
-const VARIANT_CLASSES: Record<TextVariant, string> = {
-  display: 'text-display',
-  title: 'text-title',
-  heading: 'text-heading',
-  body: 'text-body',
-  caption: 'text-caption',
-  footnote: 'text-footnote',
-  control: 'text-control',
-  compact: 'text-compact',
-  chart: 'text-chart',
+const VARIANT_CLASSES: Record<TextVariant, { size: string; leading: string }> = {
+  display: { size: 'text-display', leading: 'leading-display' },
+  title: { size: 'text-title', leading: 'leading-title' },
+  heading: { size: 'text-heading', leading: 'leading-heading' },
+  body: { size: 'text-body', leading: 'leading-body' },
+  caption: { size: 'text-caption', leading: 'leading-caption' },
+  footnote: { size: 'text-footnote', leading: 'leading-footnote' },
+  control: { size: 'text-control', leading: 'leading-control' },
+  compact: { size: 'text-compact', leading: 'leading-compact' },
+  chart: { size: 'text-chart', leading: 'leading-chart' },
 };
 
 const WEIGHT_CLASSES = { regular: 'font-regular', semibold: 'font-semibold', bold: 'font-bold' };
@@ -58,10 +58,13 @@ export function Text({
   ...props
 }: TextProps) {
   const writingDirection = useDirection();
+  const { size, leading } = VARIANT_CLASSES[variant];
+  // With a fixed line height, iOS can shrink text that is set to fit all the way down to 4 pt.
+  const sizeClasses = props.adjustsFontSizeToFit ? size : `${size} ${leading}`;
   return (
     <NativeText
       maxFontSizeMultiplier={TYPE_SCALE[variant].maxScale}
-      className={`${VARIANT_CLASSES[variant]} ${WEIGHT_CLASSES[weight]} ${COLOR_CLASSES[color]} ${ALIGN_CLASSES[align]} ${className}`}
+      className={`${sizeClasses} ${WEIGHT_CLASSES[weight]} ${COLOR_CLASSES[color]} ${ALIGN_CLASSES[align]} ${className}`}
       style={[{ writingDirection }, style]}
       {...props}
     />

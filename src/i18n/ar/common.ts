@@ -30,6 +30,7 @@ export const common = {
   andMore_few: '{{names}} و{{count}} غيرها',
   andMore_many: '{{names}} و{{count}} غيرها',
   andMore_other: '{{names}} و{{count}} غيرها',
+  notSaved: 'لم يُحفظ {{text}}. {{reason}}',
   saveFailed: { title: 'تعذّر الحفظ', message: 'لم يتغير شيء. وفّر مساحة في الهاتف ثم حاول مرة أخرى.' },
   otherLanguage: { symbol: 'EN', label: 'Switch to English' },
   discard: {

@@ -26,6 +26,7 @@ export const common = {
   listSeparator: ', ',
   andMore_one: '{{names}} and {{count}} more',
   andMore_other: '{{names}} and {{count}} more',
+  notSaved: '{{text}} was not saved. {{reason}}',
   saveFailed: {
     title: 'Could not save',
     message: 'Nothing was changed. Free some space on the phone and try again.',

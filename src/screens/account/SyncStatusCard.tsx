@@ -29,7 +29,7 @@ export function SyncStatusCard() {
     <>
       <Card className="items-center gap-2 pt-6">
         <IconCircle name={icon} tone={tone} size={72} />
-        <Text role="heading" aria-live="polite" variant="title" align="center">
+        <Text role="heading" accessibilityLiveRegion="polite" variant="title" align="center">
           {title}
         </Text>
         {pendingCount > 0 && (

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { localizeDigits } from '@/i18n/digits';
 import { useLocale, useText } from '@/i18n/LocaleProvider';
 
+import { useAnnouncement } from '../accessibility';
 import { IconButton } from '../Button';
 import { playSelectionHaptic } from '../haptics';
 import { Icon } from '../Icon';
@@ -47,6 +48,7 @@ function PadHeader() {
   const { display, hasNextInput } = useStore(store);
   const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const equation = display?.result ? `${display.text} = ${display.result}` : (display?.text ?? '');
+  useAnnouncement(equation);
   return (
     <View className="min-h-11 flex-row items-center gap-2">
       <View className="flex-1">
@@ -54,7 +56,6 @@ function PadHeader() {
           {display?.label}
         </Text>
         <Text
-          aria-live="polite"
           variant={isShortWindow ? 'control' : 'title'}
           weight="semibold"
           numberOfLines={1}
