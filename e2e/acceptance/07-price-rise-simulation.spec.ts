@@ -9,7 +9,7 @@ test('a 20% simulation lists an item whose profit is below 20% of its cost', asy
 
   await app.press('20%');
 
-  // The takeaway croissant earns 0.2061 on a cost of 1.0975.
+  // The takeaway croissant earns 0.2060 on a cost of 1.0976.
   await expect(app.getText('Turn to a loss (1)')).toBeVisible();
   await expect(newLoss).toContainText('Loses from 19%');
   await expect(newLoss).toContainText('−0.013');
