@@ -93,7 +93,9 @@ export function createInvoiceReviewer(costing: Costing, draft: ScanDraft, now: n
       differentBought: isOtherSize ? toQuantity(pack) : null,
     };
     // Taking VAT off a printed price leaves a remainder below the minor unit, which is not a price change.
-    const isSamePrice = !adoptsPack && oldValue?.eq(roundMoney(packPrice, business.currency)) === true;
+    const comparedPrice =
+      vatAdjustment === 'none' || isOtherSize ? packPrice : roundMoney(packPrice, business.currency);
+    const isSamePrice = !adoptsPack && oldValue?.eq(comparedPrice) === true;
     if (!row.updatesPrice || isSamePrice) return { ...review, oldValue, newValue: oldValue, packs };
 
     const fields: Partial<Payloads['material']> = {
@@ -153,9 +155,9 @@ export function createInvoiceReviewer(costing: Costing, draft: ScanDraft, now: n
       .map((value) => validateDecimal(value, FIELD_RULES.packPrice))
       .find((error) => error !== null);
     if (rangeError) return rejectRow({ ...review, fieldErrors: { price: rangeError } });
-    if (!addsPurchases || !amount) return result;
+    if (!addsPurchases || !amount || !packCount) return result;
 
-    const purchase: RecordChange = {
+    const purchaseChange: RecordChange = {
       action: 'put',
       type: 'purchaseLine',
       // A purchase line never changes its month, so the month is part of the id.
@@ -166,6 +168,6 @@ export function createInvoiceReviewer(costing: Costing, draft: ScanDraft, now: n
         amount,
       }),
     };
-    return { ...result, changes: [...result.changes, purchase] };
+    return { ...result, purchase: { packCount, amount }, changes: [...result.changes, purchaseChange] };
   };
 }

@@ -148,6 +148,13 @@ describe('an invoice', () => {
       expect(reviewFlour(SACK).listValues('material')).toEqual([{ packPrice: '1.8' }]);
     });
 
+    it('keeps a change in the price of one piece that is below the minor unit', () => {
+      const lists = { materials: [buildMaterial({ packUnit: 'piece', packPrice: '0.004' })] };
+      const carton = { packSize: '1000', packUnit: 'piece', price: '4.300' };
+
+      expect(reviewFlour(carton, { lists }).listValues('material')).toEqual([{ packPrice: '0.0043' }]);
+    });
+
     it('records the purchase as it was bought', () => {
       expect(reviewFlour(SACK).listValues('purchaseLine')).toMatchObject([
         { packQuantity: '10000', amount: '72' },

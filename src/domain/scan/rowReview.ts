@@ -30,6 +30,8 @@ export interface RowReview {
   monthlyImpact: Big | null;
   /** For an invoice: the pack that each value is for, and the pack that was bought if it is another size. */
   packs: { old: Quantity | null; new: Quantity; differentBought: Quantity | null } | null;
+  /** What an invoice row adds to the month's purchases. */
+  purchase: { packCount: Big; amount: Big } | null;
   changes: RecordChange[];
 }
 
@@ -49,6 +51,7 @@ export function beginRowReview(row: DraftRow, record: { name: string } | undefin
     newValue: null,
     monthlyImpact: null,
     packs: null,
+    purchase: null,
     changes: [],
   };
 }
@@ -70,7 +73,7 @@ export function hasErrors(review: RowReview): boolean {
 }
 
 export function rejectRow(review: RowReview, error: RowError = 'invalidValue'): RowReview {
-  return { ...review, error: review.error ?? error, monthlyImpact: null, changes: [] };
+  return { ...review, error: review.error ?? error, monthlyImpact: null, purchase: null, changes: [] };
 }
 
 export function isLargeChange(changePct: Big | null): boolean {

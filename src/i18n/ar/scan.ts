@@ -113,7 +113,8 @@ export const scan = {
     skipped: 'لن يُحفظ',
     skip: 'تجاهل السطر',
     confirm: 'تأكيد',
-    boughtAs: 'اشتريته بعبوة {{pack}}',
+    purchase: 'اشتريت {{quantity}} بمبلغ {{amount}}',
+    boughtAs: 'العبوة هذه المرة {{pack}}',
   },
   change: {
     price: 'من {{oldPrice}} إلى {{newPrice}}',

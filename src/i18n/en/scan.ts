@@ -99,7 +99,8 @@ export const scan = {
     skipped: 'Skipped',
     skip: 'Skip row',
     confirm: 'Confirm',
-    boughtAs: 'Bought as {{pack}}',
+    purchase: 'Bought {{quantity}} for {{amount}}',
+    boughtAs: 'Pack of {{pack}} this time',
   },
   change: {
     price: '{{oldPrice}} → {{newPrice}}',

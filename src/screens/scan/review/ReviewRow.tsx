@@ -26,7 +26,7 @@ export function ReviewRow({ review, docType, onPress }: ReviewRowProps) {
   const t = useText('scan');
   const format = useFormat();
   const changeText = useChangeText(review, docType);
-  const { row, error, newValue, monthlyImpact, packs } = review;
+  const { row, error, newValue, monthlyImpact, packs, purchase } = review;
   const scannedName = row.name || t('row.unnamed');
 
   if (row.action === 'skip') {
@@ -49,6 +49,14 @@ export function ReviewRow({ review, docType, onPress }: ReviewRowProps) {
       {changeText !== null && (
         <Text variant="caption" color="secondary">
           {changeText}
+        </Text>
+      )}
+      {purchase && (
+        <Text variant="caption" color="secondary" className="-mt-1">
+          {t('row.purchase', {
+            quantity: format.number(purchase.packCount),
+            amount: format.money(purchase.amount),
+          })}
         </Text>
       )}
       {error && <Badge tone="loss" label={t(`issues.${error}.label`)} />}
