@@ -163,6 +163,16 @@ describe('item editor', () => {
     expect(screen.getByLabelText('Waste')).toHaveDisplayValue('91');
   });
 
+  it('shows the same waste after a switch to the usable share and back', async () => {
+    await openItemEditor('bread', { items: [buildItem({ wastePct: '50' })] });
+    await press(/^Batch and waste/);
+
+    await press('Usable %');
+    await press('Waste %');
+
+    expect(screen.getByLabelText('Waste')).toHaveDisplayValue('50');
+  });
+
   it('rejects a sixth level with its path', async () => {
     const ids = ['one', 'two', 'three', 'four', 'five'];
     await openItemEditor('bread', {
@@ -215,6 +225,13 @@ describe('item detail', () => {
     await press('Use this price');
 
     expect(await screen.findByText('50% margin')).toBeOnTheScreen();
+  });
+
+  it('labels the profit of an item sold by weight as per gram, and proposes no price', async () => {
+    await openItem('bread', { items: [buildItem({ batchYield: '250', yieldUnit: 'g', basePrice: '0.01' })] });
+
+    expect(screen.getByText('BHD per g')).toBeOnTheScreen();
+    expect(screen.queryByText('Find a price')).toBeNull();
   });
 
   it('duplicates an item with its rows', async () => {

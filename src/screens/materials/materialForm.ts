@@ -74,9 +74,13 @@ export function toMaterialFormValues(material: Material | null, business: Busine
   };
 }
 
-/** The fields that the owner changed. A size means nothing without its unit, so the two are written together. */
+/**
+ * The fields that the owner changed. Size, unit and price are written together: merged with another device's
+ * pack, any one of them would give a unit price that nobody entered.
+ */
 export function getChangedMaterialFields(initial: Payloads['material'], edited: Payloads['material']) {
   const fields = getChangedFields(initial, edited);
-  const isPackChanged = 'packSize' in fields || 'packUnit' in fields;
-  return isPackChanged ? { ...fields, packSize: edited.packSize, packUnit: edited.packUnit } : fields;
+  const isPackChanged = 'packSize' in fields || 'packUnit' in fields || 'packPrice' in fields;
+  const { packSize, packUnit, packPrice } = edited;
+  return isPackChanged ? { ...fields, packSize, packUnit, packPrice } : fields;
 }

@@ -15,6 +15,7 @@ export function ProfitHero({ cell }: { cell: Cell }) {
   const t = useText('items');
   const format = useFormat();
   const { unitProfit, marginPct, isLoss, isIncomplete } = cell;
+  const { yieldUnit } = cell.item;
   const tone = isLoss || isIncomplete ? 'loss' : 'profit';
   const keepKey = isIncomplete ? 'detail.keepAtMost' : 'detail.keep';
   return (
@@ -22,6 +23,7 @@ export function ProfitHero({ cell }: { cell: Cell }) {
       label={t(isLoss ? 'detail.lose' : keepKey)}
       testID="unit-profit"
       amount={unitProfit}
+      suffix={yieldUnit === 'piece' ? undefined : `${format.currencyLabel} ${t(`perUnit.${yieldUnit}`)}`}
       color={tone}
     >
       {isIncomplete && <IncompleteBadge />}
@@ -52,7 +54,10 @@ export function CostHero({ cost, channel, onSetPrice }: CostHeroProps) {
   const unitCost = channel
     ? calculateUnitCosts(getProfitFormula(costing, item, cost, channel))
     : cost.unitCost;
-  const { amount, unit } = toDisplayCost(unitCost, item.yieldUnit);
+  // An item for sale is priced per yield unit, so its cost is not scaled to a kg or a litre.
+  const { amount, unit } = channel
+    ? { amount: unitCost, unit: item.yieldUnit }
+    : toDisplayCost(unitCost, item.yieldUnit);
   const hasFees = channel !== undefined && !(ZERO.eq(channel.packagingCost) && ZERO.eq(channel.fixedFee));
   const label = t(item.kind === 'service' ? 'costPer.job' : `costPer.${unit}`);
   const isOffered = channel && costing.records.channelPrices.get(getCellId(item.id, channel.id))?.isOffered;

@@ -103,7 +103,8 @@ function ItemDetail({ summary, channelId }: { summary: ItemSummary; channelId: s
       {cell ? <ProfitHero cell={cell} /> : <CostHero cost={cost} channel={channel} onSetPrice={editPrice} />}
       <IssueGroup summary={summary} />
       {cell && <BreakdownCard cell={cell} onEditPrice={editPrice} />}
-      {channel && formula && !cost.isIncomplete && (
+      {/* A price step is far too coarse for the price of one gram or millilitre. */}
+      {channel && formula && !cost.isIncomplete && item.yieldUnit === 'piece' && (
         <FindPriceCard key={channel.id} item={item} channel={channel} formula={formula} cell={cell} />
       )}
       <CostTreeCard cost={cost} usageFactor={formula?.terms.usageFactor} />

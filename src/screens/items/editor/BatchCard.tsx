@@ -7,14 +7,13 @@ import { FormAmountField } from '@/components/forms/FormFields';
 import { useFieldErrorText } from '@/components/forms/useFieldErrorText';
 import { Divider } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { convertWasteToUsablePct } from '@/domain/calculators';
-import { isZero, toStoredDecimal } from '@/domain/decimal';
+import { isZero } from '@/domain/decimal';
 import { fromBaseQuantity } from '@/domain/units';
 import { FIELD_RULES } from '@/domain/validation';
 import { useFormat } from '@/i18n/FormatProvider';
 import { useText } from '@/i18n/LocaleProvider';
 
-import { parseQuantity, parseWastePct, type ItemForm, type WasteInput } from './itemForm';
+import { convertWasteInput, parseQuantity, parseWastePct, type ItemForm, type WasteInput } from './itemForm';
 
 const WASTE_MODES = ['waste', 'usable'] as const;
 
@@ -84,10 +83,10 @@ function WasteField({ form, waste }: { form: ItemForm; waste: WasteInput }) {
 
   function changeMode(mode: WasteInput['mode']) {
     if (mode === waste.mode) return;
-    const converted =
-      hasWaste && (mode === 'usable' ? convertWasteToUsablePct(wastePct.value) : wastePct.value);
+    const { text, sourceWastePct } = convertWasteInput(waste, mode);
     form.setValue('waste.mode', mode, { shouldDirty: true });
-    onChange(converted ? toStoredDecimal(converted) : '');
+    form.setValue('waste.sourceWastePct', sourceWastePct);
+    onChange(text);
   }
 
   function getErrorText(): string | undefined {

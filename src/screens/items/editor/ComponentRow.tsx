@@ -87,6 +87,7 @@ export function ComponentRow({ form, itemId, index, row, nestingMessage, onRemov
         <UnitControl
           accessibilityLabel={t('editor.unit')}
           units={familyUnits}
+          className="w-24"
           value={unit}
           onChange={unitField.onChange}
         />

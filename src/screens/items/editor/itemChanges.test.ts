@@ -8,7 +8,7 @@ import {
 } from '@testing/builders';
 
 import { createItemChanges } from './itemChanges';
-import { itemSchema, toItemFormValues } from './itemForm';
+import { convertWasteInput, itemSchema, toItemFormValues } from './itemForm';
 
 const formValues = toItemFormValues(buildItem(), [buildComponent()], buildBusiness());
 const initial = itemSchema.parse(formValues);
@@ -49,7 +49,22 @@ it('accepts a yield of half a litre', () => {
 });
 
 it('stores 80% usable as 25% waste', () => {
-  expect(editBread({ waste: { text: '80', mode: 'usable' } }).value[0].fields).toEqual({ wastePct: '25' });
+  expect(editBread({ waste: { text: '80', mode: 'usable', sourceWastePct: '' } }).value[0].fields).toEqual({
+    wastePct: '25',
+  });
+});
+
+it('stores 50% waste unchanged after it is shown as a rounded usable share', () => {
+  const waste = convertWasteInput({ text: '50', mode: 'waste', sourceWastePct: '' }, 'usable');
+
+  expect(waste.text).toBe('66.67');
+  expect(editBread({ waste }).value[0].fields).toEqual({ wastePct: '50' });
+});
+
+it('stores a usable share that was retyped after a conversion', () => {
+  const waste = { text: '80', mode: 'usable', sourceWastePct: '50' };
+
+  expect(editBread({ waste }).value[0].fields).toEqual({ wastePct: '25' });
 });
 
 it('keeps a row that another device added', () => {

@@ -7,8 +7,8 @@ import {
   createNullableDecimalSchema,
   nameSchema,
 } from '@/components/forms/fieldSchemas';
-import { convertUsableToWastePct, type UsablePctError } from '@/domain/calculators';
-import { toStoredDecimal, ZERO } from '@/domain/decimal';
+import { convertUsableToWastePct, convertWasteToUsablePct, type UsablePctError } from '@/domain/calculators';
+import { roundToPlaces, toBig, toStoredDecimal, ZERO } from '@/domain/decimal';
 import { formatMoneyInput } from '@/domain/money';
 import { parseDecimal } from '@/domain/parseDecimal';
 import type { BaseUnit, Business, Component, Item, PackUnit } from '@/domain/records';
@@ -30,6 +30,8 @@ export interface QuantityInput {
 export interface WasteInput {
   text: string;
   mode: 'waste' | 'usable';
+  /** The waste that a switch to `usable` converted into `text`, which is rounded; otherwise empty. */
+  sourceWastePct: string;
 }
 
 /** The quantity in its base unit, to which `rule` applies: 0.5 kg is a valid yield. */
@@ -41,7 +43,30 @@ export function parseQuantity({ text, unit }: QuantityInput, rule: DecimalRule):
   return error ? { ok: false, error } : { ok: true, value: baseQuantity ?? ZERO };
 }
 
-export function parseWastePct({ text, mode }: WasteInput): Result<Big, FieldError | UsablePctError> {
+const USABLE_PCT_PLACES = 2;
+
+function formatUsablePct(wastePct: string): string {
+  return roundToPlaces(convertWasteToUsablePct(wastePct), USABLE_PCT_PLACES).toFixed();
+}
+
+/** The same waste in the other `mode`. Empty or invalid text is cleared. */
+export function convertWasteInput(input: WasteInput, mode: WasteInput['mode']): WasteInput {
+  const parsed = parseWastePct(input);
+  if (!parsed.ok || ZERO.eq(parsed.value)) return { mode, text: '', sourceWastePct: '' };
+  const wastePct = toStoredDecimal(parsed.value);
+  return mode === 'usable'
+    ? { mode, text: formatUsablePct(wastePct), sourceWastePct: wastePct }
+    : { mode, text: wastePct, sourceWastePct: '' };
+}
+
+export function parseWastePct({
+  text,
+  mode,
+  sourceWastePct,
+}: WasteInput): Result<Big, FieldError | UsablePctError> {
+  if (sourceWastePct !== '' && text === formatUsablePct(sourceWastePct)) {
+    return { ok: true, value: toBig(sourceWastePct) };
+  }
   const parsed = parseField(text, mode === 'waste' ? FIELD_RULES.wastePct : FIELD_RULES.usablePct);
   if (!parsed.ok) return parsed;
   if (parsed.value && mode === 'usable') return convertUsableToWastePct(parsed.value);
@@ -81,7 +106,7 @@ export const itemSchema = z
     jobCommissionPct: createDecimalSchema(FIELD_RULES.jobCommissionPct),
     batch: createQuantitySchema(FIELD_RULES.batchYield),
     waste: z
-      .object({ text: z.string(), mode: z.enum(['waste', 'usable']) })
+      .object({ text: z.string(), mode: z.enum(['waste', 'usable']), sourceWastePct: z.string() })
       .transform((input, context) => toStoredText(parseWastePct(input), context)),
     rows: z.array(rowSchema),
   })
@@ -105,7 +130,7 @@ export function createEmptyItemValues({ type }: Business): ItemFormValues {
     commissionPerJob: '',
     jobCommissionPct: '',
     batch: { text: '1', unit: 'piece' },
-    waste: { text: '', mode: 'waste' },
+    waste: { text: '', mode: 'waste', sourceWastePct: '' },
     rows: [],
   };
 }
@@ -129,7 +154,7 @@ export function toItemFormValues(
     commissionPerJob: omitZero(item.commissionPerJob, formatMoneyInput(item.commissionPerJob, currency)),
     jobCommissionPct: omitZero(item.jobCommissionPct),
     batch: toQuantityInput(item.batchYield, item.yieldUnit),
-    waste: { text: omitZero(item.wastePct), mode: 'waste' },
+    waste: { text: omitZero(item.wastePct), mode: 'waste', sourceWastePct: '' },
     rows: components.map(({ id, refType, refId, quantity, unit }) => ({
       componentId: id,
       refType,
