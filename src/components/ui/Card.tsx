@@ -38,8 +38,9 @@ export function RowGroupSlice({ isFirst, isLast, children }: RowGroupSliceProps)
     <View
       className={`overflow-hidden bg-card ${isFirst ? 'rounded-t-card' : ''} ${isLast ? 'rounded-b-card' : ''}`}
     >
-      {!isFirst && <Divider className="mx-4" />}
       {children}
+      {/* Out of the flow, so that a recycled row has the same height in every position. */}
+      {!isFirst && <Divider className="absolute end-4 start-4 top-0" />}
     </View>
   );
 }
