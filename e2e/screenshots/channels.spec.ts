@@ -77,14 +77,14 @@ test('categories and fixed costs of a car wash', async ({ app }) => {
 
 test('the matrix of 1,000 items in 6 channels', async ({ app }) => {
   await app.open({ caseName: 'large', now: NOW });
-  await app.press(app.t('channels:matrix.title'));
+  await app.press(app.t('shell:home.links.priceMatrix'));
   await app.press(app.t('channels:matrix.nextPage'));
   await app.press(app.t('channels:matrix.metrics.margin'));
   await app.page.mouse.move(160, 400);
   await app.page.mouse.wheel(0, 20_000);
   await captureScreen(app, '17-matrix-large');
   await app.press(app.t('back'));
-  await app.press(app.t('sales:title'));
+  await app.press(app.t('shell:home.links.expectedSales'));
   await captureScreen(app, '18-expected-sales-large');
 });
 

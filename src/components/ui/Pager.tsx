@@ -55,7 +55,14 @@ export function Pager({ page, label, previousLabel, nextLabel }: PagerProps) {
         isDisabled={!page.hasPrevious}
         onPress={() => page.moveBy(-1)}
       />
-      <Text aria-live="polite" variant="control" weight="semibold" align="center" className="flex-1">
+      <Text
+        aria-live="polite"
+        variant="caption"
+        weight="semibold"
+        align="center"
+        maxFontSizeMultiplier={1.3}
+        className="flex-1"
+      >
         {label}
       </Text>
       <IconButton

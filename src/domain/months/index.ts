@@ -1,4 +1,5 @@
 export { canBeBasisMonth, getClosedSnapshot, type MonthSnapshot } from './basisMonth';
+export * from './incomeReset';
 export * from './lateEntries';
 export * from './monthChanges';
 export * from './monthEntry';

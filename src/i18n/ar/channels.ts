@@ -1,7 +1,7 @@
 export const channels = {
   list: {
     title: 'أين تبيع',
-    title_service: 'حسب الحجم أو المستوى أو مدة الإنجاز',
+    title_service: 'فئات الأسعار',
     monthlyProfit: 'الربح الشهري، {{currency}}',
     add: 'أضف قناة بيع',
     add_home: 'أضف طريقة بيع',
@@ -110,7 +110,7 @@ export const channels = {
     setPrices: 'حدّد الأسعار',
   },
   matrix: {
-    title: 'الأسعار والأرباح',
+    title: 'الأسعار والربح',
     empty: 'أضف ما تبيعه لتقارن ربحه بين قنوات البيع.',
     empty_home: 'أضف ما تبيعه لتقارن ربحه بين طرق البيع.',
     empty_service: 'أضف خدمة لتقارن ربحها بين الفئات.',

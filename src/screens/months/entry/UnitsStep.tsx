@@ -2,31 +2,28 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { useSave } from '@/components/business/useSave';
-import { AmountGridRow, MIN_SEARCHABLE_ROW_COUNT, type GridAmount } from '@/components/forms/AmountGridRow';
+import { MIN_SEARCHABLE_ROW_COUNT } from '@/components/forms/AmountGridRow';
 import { Button } from '@/components/ui/Button';
 import { RowGroupSlice } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { SearchField } from '@/components/ui/SearchField';
 import { groupBy } from '@/domain/collections';
-import { toStoredDecimal } from '@/domain/decimal';
 import {
   createCopyUnitsChanges,
-  createSaleLineChanges,
+  createIncomeResetChanges,
   findPreviousSalesMonthId,
   listSaleEntries,
-  type SaleEntry,
 } from '@/domain/months';
 import { filterByQuery } from '@/domain/search';
-import { FIELD_RULES } from '@/domain/validation';
 import { useFormat } from '@/i18n/FormatProvider';
 import { useText } from '@/i18n/LocaleProvider';
 import { NoItemsState } from '@/screens/channels/NoItemsState';
 import { useStores } from '@/stores/StoresProvider';
 import { useCosting } from '@/stores/useCosting';
 
-import { createIncomeResetChanges } from './incomeReset';
 import { StepIntro } from './StepParts';
+import { UnitsRow } from './UnitsRow';
 
 /** Fills the empty inputs from the latest month with sales, or else from the estimates. */
 function CopyUnitsButton({ monthId }: { monthId: string }) {
@@ -60,9 +57,7 @@ function CopyUnitsButton({ monthId }: { monthId: string }) {
 
 export function UnitsStep({ monthId }: { monthId: string }) {
   const t = useText('months');
-  const tSales = useText('sales');
   const tCommon = useText('common');
-  const save = useSave();
   const costing = useCosting();
   const [query, setQuery] = useState('');
   const saleEntries = useMemo(() => listSaleEntries(costing, monthId), [costing, monthId]);
@@ -71,22 +66,7 @@ export function UnitsStep({ monthId }: { monthId: string }) {
     ([itemId, entries]) => ({ itemId, itemName: entries[0]?.itemName ?? '', entries }),
   );
   const matches = filterByQuery(rows, query, (row) => row.itemName);
-  const hasManyChannels = saleEntries.some((entry) => entry.channelId !== saleEntries[0]?.channelId);
-
-  function createAmount({ id, itemId, itemName, channelId, channelName, units }: SaleEntry): GridAmount {
-    return {
-      id,
-      label: hasManyChannels ? tSales('cellLabel', { item: itemName, channel: channelName }) : itemName,
-      caption: hasManyChannels ? channelName : undefined,
-      savedText: units ? toStoredDecimal(units) : '',
-      rule: FIELD_RULES.units,
-      onSave: (value) =>
-        save((records) => [
-          ...createSaleLineChanges(records, { monthId, itemId, channelId, units: value }),
-          ...createIncomeResetChanges(records, monthId, [channelId]),
-        ]),
-    };
-  }
+  const channelCount = new Set(saleEntries.map((entry) => entry.channelId)).size;
 
   const header = (
     <View className="gap-3 pb-3">
@@ -110,12 +90,7 @@ export function UnitsStep({ monthId }: { monthId: string }) {
       }
       renderItem={({ item: row, index }) => (
         <RowGroupSlice isFirst={index === 0} isLast={index === matches.length - 1}>
-          <AmountGridRow
-            key={row.itemId}
-            title={row.itemName}
-            amounts={row.entries.map(createAmount)}
-            maxAmountCount={costing.channels.length}
-          />
+          <UnitsRow key={row.itemId} monthId={monthId} entries={row.entries} channelCount={channelCount} />
         </RowGroupSlice>
       )}
     />

@@ -1,6 +1,8 @@
-import { roundMoney } from '@/domain/money';
-import { createIncomeChanges, getMonthData, listChannelSales } from '@/domain/months';
-import type { BusinessRecords, RecordChange } from '@/domain/records';
+import { roundMoney } from '../money';
+import type { BusinessRecords, RecordChange } from '../records';
+import { createIncomeChanges } from './monthChanges';
+import { listChannelSales } from './monthSales';
+import { getMonthData } from './monthTerms';
 
 /**
  * Removes each of these channels' income if it still equals units × price, so that it is prefilled again from
