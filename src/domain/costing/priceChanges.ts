@@ -25,6 +25,26 @@ export function createCellPriceChange(
   return { action: 'put', type: 'channelPrice', id, payload };
 }
 
+/** With a single channel, a channel price would only hide the base price that the item editor shows. */
+export function isSoldAtBasePriceOnly(records: BusinessRecords, itemId: string): boolean {
+  const [channelId, ...otherChannelIds] = records.channels.keys();
+  if (channelId === undefined || otherChannelIds.length > 0) return false;
+  const channelPrice = records.channelPrices.get(getCellId(itemId, channelId));
+  return !channelPrice || (channelPrice.price === null && channelPrice.isOffered);
+}
+
+/** Sells the item at `price` in one channel, and leaves its other channels as they are. */
+export function createSellingPriceChange(
+  records: BusinessRecords,
+  itemId: string,
+  channelId: string,
+  price: Decimal,
+): RecordChange {
+  return isSoldAtBasePriceOnly(records, itemId)
+    ? { action: 'update', type: 'item', id: itemId, fields: { basePrice: toStoredDecimal(price) } }
+    : createCellPriceChange(records, itemId, channelId, { price, isOffered: true });
+}
+
 /** Sets a cell's estimate, or removes it when `unitCount` is null. */
 export function createEstimateChanges(
   records: BusinessRecords,

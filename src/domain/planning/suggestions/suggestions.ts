@@ -2,7 +2,7 @@ import type Big from 'big.js';
 
 import { type Cell, compareCellNames } from '../../costing/cell';
 import type { Costing } from '../../costing/costing';
-import { createCellPriceChange } from '../../costing/priceChanges';
+import { createSellingPriceChange } from '../../costing/priceChanges';
 import { findPriceForProfit, getTotalCommissionShare } from '../../costing/profitFormula';
 import { getSign, HUNDRED, isZero, toBig, toStoredDecimal, ZERO } from '../../decimal';
 import { roundMoney } from '../../money';
@@ -19,6 +19,8 @@ export interface RankedSuggestions {
   /** The highest added profit first. */
   active: Suggestion[];
   dismissed: Suggestion[];
+  /** The highest of both lists together. */
+  top: Suggestion | null;
 }
 
 /** A loss that no price can fix, because the percentage commissions take the whole price after VAT. */
@@ -103,7 +105,7 @@ export function rankSuggestions(costing: Costing, dayId: string): RankedSuggesti
         compareText(getSuggestionId(left.suggestion), getSuggestionId(right.suggestion)),
     );
 
-  const ranked: RankedSuggestions = { active: [], dismissed: [] };
+  const ranked: RankedSuggestions = { active: [], dismissed: [], top: sorted[0]?.suggestion ?? null };
   for (const { suggestion } of sorted) {
     ranked[isDismissed(records, suggestion) ? 'dismissed' : 'active'].push(suggestion);
   }
@@ -133,5 +135,5 @@ export function createRestoreChanges(suggestion: Suggestion): RecordChange[] {
 
 /** Sets the price in the cell's channel alone. */
 export function createApplyPriceChanges(records: BusinessRecords, cell: Cell, price: Big): RecordChange[] {
-  return [createCellPriceChange(records, cell.item.id, cell.channel.id, { price })];
+  return [createSellingPriceChange(records, cell.item.id, cell.channel.id, price)];
 }

@@ -9,7 +9,7 @@ import { Header } from '@/components/ui/Header';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { getProfitFormula, type Cell, type ItemSummary } from '@/domain/costing';
+import { isSoldAtBasePriceOnly, getProfitFormula, type Cell, type ItemSummary } from '@/domain/costing';
 import { useFormat } from '@/i18n/FormatProvider';
 import { useText } from '@/i18n/LocaleProvider';
 import type { ScreenProps } from '@/navigation/routes';
@@ -25,7 +25,6 @@ import { BreakdownCard } from './BreakdownCard';
 import { CostTreeCard } from './CostTreeCard';
 import { FindPriceCard } from './FindPriceCard';
 import { CostHero, ProfitHero } from './Hero';
-import { isSoldAtBasePriceOnly } from './usePriceSave';
 
 const MAX_SEGMENT_COUNT = 3;
 const MAX_SEGMENT_NAME_LENGTH = 12;
