@@ -8,7 +8,8 @@ import { Text } from './Text';
 
 const DURATION_MS = 3000;
 const EXTENDED_DURATION_MS = 7000;
-// Above the tab bar or a footer button, and away from the header's controls.
+// Clear of the header's controls, and of the tab bar or a footer button.
+const TOP_OFFSET = 56;
 const BOTTOM_OFFSET = 80;
 
 interface ToastOptions {
@@ -22,6 +23,8 @@ export function showToast({ message, outcome = 'success', action }: ToastOptions
   AccessibilityInfo.announceForAccessibility(message);
   ToastMessage.show({
     type: 'message',
+    // An error can come while the number pad is open.
+    position: outcome === 'error' ? 'top' : 'bottom',
     visibilityTime: action || outcome === 'error' ? EXTENDED_DURATION_MS : DURATION_MS,
     props: { message, outcome, action },
   });
@@ -64,6 +67,10 @@ const TOAST_CONFIG: ToastConfig = {
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   return (
-    <ToastMessage config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+    <ToastMessage
+      config={TOAST_CONFIG}
+      topOffset={insets.top + TOP_OFFSET}
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
   );
 }
