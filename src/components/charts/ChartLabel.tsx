@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text, type TextProps } from '@/components/ui/Text';
 import { TYPE_SCALE } from '@/theme/tokens';
 
-export const CHART_LABEL_HEIGHT = TYPE_SCALE.compact.lineHeight;
+export const CHART_LABEL_HEIGHT = TYPE_SCALE.chart.lineHeight;
 
 const ANCHORS = {
   start: { widthShare: 0, className: 'items-start' },
@@ -38,7 +38,7 @@ export function ChartLabel({
       className={`absolute ${className}`}
       style={{ start: x - maxWidth * widthShare, top: y - CHART_LABEL_HEIGHT / 2, width: maxWidth }}
     >
-      <Text variant="compact" color={color} numberOfLines={1} maxFontSizeMultiplier={1} {...textProps}>
+      <Text variant="chart" color={color} numberOfLines={1} {...textProps}>
         {text}
       </Text>
     </View>

@@ -90,6 +90,25 @@ describe('suggestions', () => {
     expect(await screen.findByTestId('projected-net')).toHaveTextContent('558.682');
   });
 
+  it('applies one price step on a double tap', async () => {
+    const apply = 'Apply price: Raise Halloumi sandwich · In-store';
+    await openDecisions({ caseName: 'cafe' }, apply);
+    await screen.findByText('Halloumi sandwich is now 2.650 · In-store');
+
+    await press(apply);
+
+    await press('Home');
+    expect(await screen.findByTestId('projected-net')).toHaveTextContent('525.955');
+  });
+
+  it('reveals no other suggestion when the free one is dismissed', async () => {
+    await openDecisions({ caseName: 'cafe', isPro: false }, 'Not now: Raise Karak tea · Takeaway');
+
+    await screen.findByText('Hidden (1)');
+
+    expect(screen.queryByTestId('suggestion')).toBeNull();
+  });
+
   it('applies the target price', async () => {
     await openDecisions({ caseName: 'cafe' });
 
@@ -116,8 +135,9 @@ describe('suggestions', () => {
 
   it('shows a dismissed suggestion again when its proposal changes', async () => {
     const bundle = 'Bundle Karak tea with Cheesecake slice';
-    await openDecisions({ caseName: 'cafe' }, `Not now: ${bundle}`);
+    const services = await openDecisions({ caseName: 'cafe' }, `Not now: ${bundle}`);
     await screen.findByText('Hidden (1)');
+    services.clock.advanceBy(1000);
 
     await press('Apply price: Raise Karak tea · Takeaway');
 
@@ -273,6 +293,14 @@ describe('break-even', () => {
     expect(screen.getByText('You expect 100 fewer, 50% below it')).toBeOnTheScreen();
   });
 
+  it('qualifies a surplus that rests on incomplete costs', async () => {
+    await openDecisions({ caseName: 'cafe' }, 'Break-even');
+
+    expect(
+      await screen.findByText('You expect 732 more, 21% above it, on incomplete costs'),
+    ).toBeOnTheScreen();
+  });
+
   it('calculates for one item', async () => {
     const items = [buildItem(), buildItem({ id: 'bun', basePrice: '1' })];
     const components = [buildComponent(), buildComponent({ itemId: 'bun' })];
@@ -315,6 +343,15 @@ describe('simulation', () => {
     await slideTo(200);
 
     expect(screen.getByTestId('simulated-net')).toHaveTextContent('−191.000');
+  });
+
+  it('does not rule out a loss while a price is missing', async () => {
+    await openDecisions(
+      { changes: buildBakery({ materials: [buildMaterial({ packPrice: null })] }) },
+      'What if',
+    );
+
+    expect(await screen.findByText(/incomplete costs may hide one/)).toBeOnTheScreen();
   });
 
   it('raises only the chosen materials', async () => {

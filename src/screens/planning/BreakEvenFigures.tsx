@@ -28,7 +28,15 @@ function ExpectedSalesGap({ breakEven }: { breakEven: BreakEven }) {
     units: format.number(breakEven.unitsAboveBreakEven.abs()),
     percent: format.percent(breakEven.pctAboveBreakEven?.abs() ?? 0, 0),
   });
-  return <Badge label={label} tone={tone} icon={icon} className="mt-1 self-center" />;
+  const isUncertain = tone === 'profit' && breakEven.incompleteItemCount > 0;
+  return (
+    <Badge
+      label={isUncertain ? t('breakEven.gap.uncertain', { gap: label }) : label}
+      tone={isUncertain ? 'warning' : tone}
+      icon={isUncertain ? 'alert-outline' : icon}
+      className="mt-1 self-center"
+    />
+  );
 }
 
 interface BreakEvenFiguresProps {

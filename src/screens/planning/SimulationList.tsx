@@ -68,10 +68,15 @@ function renderRow(row: SimulatedLoss | CellExposure) {
 
 interface SimulationListProps {
   step: SimulationStep;
+  hasIncompleteCosts: boolean;
   header: ReactNode;
 }
 
-export const SimulationList = memo(function SimulationList({ step, header }: SimulationListProps) {
+export const SimulationList = memo(function SimulationList({
+  step,
+  hasIncompleteCosts,
+  header,
+}: SimulationListProps) {
   const t = useText('planning');
   const { losses, newLossCount, remainingCells } = step;
   const groups = [
@@ -91,7 +96,12 @@ export const SimulationList = memo(function SimulationList({ step, header }: Sim
       header={
         <View className="gap-3 pb-4">
           {header}
-          {newLossCount === 0 && <Banner tone="profit" message={t('simulation.noNewLosses')} />}
+          {newLossCount === 0 && (
+            <Banner
+              tone={hasIncompleteCosts ? 'warning' : 'profit'}
+              message={t(hasIncompleteCosts ? 'simulation.noKnownNewLosses' : 'simulation.noNewLosses')}
+            />
+          )}
         </View>
       }
     />

@@ -22,6 +22,7 @@ const INITIAL_RISE_PCT = 10;
 
 function Simulator({ costing }: { costing: Costing }) {
   const { materials } = costing.records;
+  const projection = costing.getProjection();
   const [risePct, setRisePct] = useState(INITIAL_RISE_PCT);
   const [chosenIds, setChosenIds] = useState<ReadonlySet<string>>(new Set());
   const selectedIds = useMemo(
@@ -50,11 +51,15 @@ function Simulator({ costing }: { costing: Costing }) {
   return (
     <>
       <Card className="mx-4 mb-1 gap-2">
-        <SimulatedNet step={step} projection={costing.getProjection()} />
+        <SimulatedNet step={step} projection={projection} />
         <Divider />
         <RiseControl risePct={risePct} onChange={setRisePct} />
       </Card>
-      <SimulationList step={listStep} header={scope} />
+      <SimulationList
+        step={listStep}
+        hasIncompleteCosts={projection.incompletePricedItemCount > 0}
+        header={scope}
+      />
     </>
   );
 }

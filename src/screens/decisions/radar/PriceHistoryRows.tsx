@@ -10,11 +10,11 @@ import { Text } from '@/components/ui/Text';
 import { isZero } from '@/domain/decimal';
 import type { AffectedItem } from '@/domain/planning';
 import type { PriceChange } from '@/domain/priceHistory';
+import { createTypoChanges, type TypoSide } from '@/domain/priceTypos';
 import { useFormat } from '@/i18n/FormatProvider';
 import { useLocale, useText } from '@/i18n/LocaleProvider';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-import { createTypoChanges, type TypoSide } from './createTypoChanges';
 import { PriceChangeBadge } from './PriceChangeBadge';
 
 const TYPO_SIDES: TypoSide[] = ['newPrice', 'oldPrice'];

@@ -25,6 +25,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { useShareText } from '../useShareText';
 import { describeSuggestion, SUGGESTION_ICONS } from './describeSuggestion';
+import type { ActionGuard } from './useActionGuard';
 
 function useApplyPrice(): (cell: Cell, price: Big) => Promise<void> {
   const t = useText('decisions');
@@ -40,7 +41,16 @@ function useApplyPrice(): (cell: Cell, price: Big) => Promise<void> {
   };
 }
 
-function TargetPriceButton({ suggestion: { cell, targetPrice } }: { suggestion: PriceRiseSuggestion }) {
+interface SuggestionProps<Kind extends Suggestion> {
+  suggestion: Kind;
+  /** One for the whole list, whose cards are recycled. */
+  guardAction: ActionGuard;
+}
+
+function TargetPriceButton({
+  suggestion: { cell, targetPrice },
+  guardAction,
+}: SuggestionProps<PriceRiseSuggestion>) {
   const t = useText('decisions');
   const format = useFormat();
   const applyPrice = useApplyPrice();
@@ -53,13 +63,13 @@ function TargetPriceButton({ suggestion: { cell, targetPrice } }: { suggestion: 
     <Button
       variant="plain"
       label={label}
-      onPress={() => void applyPrice(cell, targetPrice)}
+      onPress={() => guardAction(() => applyPrice(cell, targetPrice))}
       className="-my-2"
     />
   );
 }
 
-export function SuggestionCard({ suggestion }: { suggestion: Suggestion }) {
+export function SuggestionCard({ suggestion, guardAction }: SuggestionProps<Suggestion>) {
   const t = useText('decisions');
   const format = useFormat();
   const save = useSave();
@@ -72,7 +82,10 @@ export function SuggestionCard({ suggestion }: { suggestion: Suggestion }) {
   function getMainAction(): { label: string; onPress: () => void } {
     if (isPriceRise(suggestion)) {
       const { cell, suggestedPrice } = suggestion;
-      return { label: t('suggestions.apply'), onPress: () => void applyPrice(cell, suggestedPrice) };
+      return {
+        label: t('suggestions.apply'),
+        onPress: () => guardAction(() => applyPrice(cell, suggestedPrice)),
+      };
     }
     if (suggestion.kind === 'supplierRise') {
       const materialId = suggestion.radarEntry.material.id;
@@ -82,7 +95,9 @@ export function SuggestionCard({ suggestion }: { suggestion: Suggestion }) {
   }
 
   function dismissSuggestion() {
-    void save(createDismissChanges(suggestion), { message: t('suggestions.dismissed'), hasUndo: true });
+    guardAction(() =>
+      save(createDismissChanges(suggestion), { message: t('suggestions.dismissed'), hasUndo: true }),
+    );
   }
 
   const mainAction = getMainAction();
@@ -150,7 +165,7 @@ export function SuggestionCard({ suggestion }: { suggestion: Suggestion }) {
         />
       </View>
       {isPriceRise(suggestion) && !suggestion.targetPrice.eq(suggestion.suggestedPrice) && (
-        <TargetPriceButton suggestion={suggestion} />
+        <TargetPriceButton suggestion={suggestion} guardAction={guardAction} />
       )}
     </Card>
   );

@@ -7,7 +7,7 @@ import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import type { Costing } from '@/domain/costing';
-import { getSuggestionId, listUnfixableLosses, type Suggestion } from '@/domain/planning';
+import { getSuggestionId, listUnfixableLosses } from '@/domain/planning';
 import { useText } from '@/i18n/LocaleProvider';
 import { IncompleteCostBanner } from '@/screens/planning/IncompleteCostBanner';
 import { findMissingInput, MissingInputState } from '@/screens/planning/MissingInputState';
@@ -17,15 +17,8 @@ import type { SectionProps } from '../sectionProps';
 import { DismissedSheet } from './DismissedSheet';
 import { SuggestionCard } from './SuggestionCard';
 import { UnfixableLosses } from './UnfixableLosses';
+import { useActionGuard } from './useActionGuard';
 import { ALL_SUGGESTIONS_REQUEST, useSuggestions } from './useSuggestions';
-
-function renderCard({ item: suggestion }: { item: Suggestion }) {
-  return (
-    <View className="pb-3">
-      <SuggestionCard suggestion={suggestion} />
-    </View>
-  );
-}
 
 function NoSuggestions({ costing }: { costing: Costing }) {
   const t = useText('decisions');
@@ -46,6 +39,7 @@ export function SuggestionsSection({ costing, dayId }: SectionProps) {
   const suggestions = useSuggestions(costing, dayId);
   const unfixableLosses = useMemo(() => listUnfixableLosses(costing), [costing]);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const guardAction = useActionGuard();
   if (!suggestions) return <LoadingState />;
   const { active, dismissed, lockedCount } = suggestions;
   const incompleteCount = costing.getProjection().incompletePricedItemCount;
@@ -84,9 +78,13 @@ export function SuggestionsSection({ costing, dayId }: SectionProps) {
       <List
         data={active}
         keyExtractor={getSuggestionId}
-        renderItem={renderCard}
+        renderItem={({ item }) => (
+          <View className="pb-3">
+            <SuggestionCard suggestion={item} guardAction={guardAction} />
+          </View>
+        )}
         ListHeaderComponent={header}
-        ListEmptyComponent={<NoSuggestions costing={costing} />}
+        ListEmptyComponent={lockedCount > 0 ? null : <NoSuggestions costing={costing} />}
         ListFooterComponent={footer}
       />
       {isSheetOpen && <DismissedSheet suggestions={dismissed} onClose={() => setIsSheetOpen(false)} />}

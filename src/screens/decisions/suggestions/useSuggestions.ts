@@ -2,14 +2,12 @@ import { useDeferredValue, useMemo } from 'react';
 
 import { useTierGate } from '@/components/business/useTierGate';
 import type { Costing } from '@/domain/costing';
-import type { RankedSuggestions } from '@/domain/planning';
+import type { RankedSuggestions, Suggestion } from '@/domain/planning';
 import { useStores } from '@/stores/StoresProvider';
 
 export const ALL_SUGGESTIONS_REQUEST = { kind: 'feature', feature: 'suggestions' } as const;
 
-const FREE_SUGGESTION_COUNT = 1;
-
-interface VisibleSuggestions extends RankedSuggestions {
+interface VisibleSuggestions extends Omit<RankedSuggestions, 'top'> {
   /** The active suggestions that the free tier leaves out of `active`. */
   lockedCount: number;
 }
@@ -24,8 +22,14 @@ export function useSuggestions(costing: Costing, dayId: string): VisibleSuggesti
   const deferredCosting = useDeferredValue<Costing | null>(costing, null);
   return useMemo(() => {
     if (!deferredCosting) return null;
-    const { active, dismissed } = getRankedSuggestions(deferredCosting, dayId);
-    const visible = hasAllSuggestions ? active : active.slice(0, FREE_SUGGESTION_COUNT);
-    return { active: visible, dismissed, lockedCount: active.length - visible.length };
+    const { active, dismissed, top } = getRankedSuggestions(deferredCosting, dayId);
+    // Dismissing the free tier's one suggestion does not reveal the next.
+    const isVisible = (suggestion: Suggestion) => hasAllSuggestions || suggestion === top;
+    const visible = active.filter(isVisible);
+    return {
+      active: visible,
+      dismissed: dismissed.filter(isVisible),
+      lockedCount: active.length - visible.length,
+    };
   }, [getRankedSuggestions, deferredCosting, dayId, hasAllSuggestions]);
 }

@@ -1,6 +1,6 @@
-import { toBig } from '@/domain/decimal';
-import type { PriceChange } from '@/domain/priceHistory';
-import type { PriceHistory, RecordChange } from '@/domain/records';
+import { toBig } from './decimal';
+import type { PriceChange } from './priceHistory';
+import type { PriceHistory, RecordChange } from './records';
 
 export type TypoSide = 'oldPrice' | 'newPrice';
 

@@ -1,7 +1,7 @@
-import { listPriceChanges } from '@/domain/priceHistory';
+import { listPriceChanges } from './priceHistory';
 import { buildMaterial, buildPriceHistory, buildRecords } from '@testing/builders';
 
-import { createTypoChanges } from './createTypoChanges';
+import { createTypoChanges } from './priceTypos';
 
 /** Entries `change-0`, `change-1`, ... that lead through `prices`. */
 function buildHistory(prices: string[]) {
