@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createTestServices, renderApp } from '@testing/renderApp';
 import { fill, press } from '@testing/screenActions';
@@ -88,6 +88,52 @@ describe('startup', () => {
     await press('Try again');
 
     expect(await screen.findByRole('heading', { name: 'Dallah Café' })).toBeOnTheScreen();
+  });
+});
+
+describe('error boundary', () => {
+  it('restarts on the same data after a screen throws', async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    const services = await renderApp({ caseName: 'cafe' });
+    const clockNow = jest.spyOn(services.clock, 'now').mockReturnValue(NaN);
+    act(() => services.connectivity.enterForeground());
+    await screen.findByText('Something went wrong');
+    clockNow.mockRestore();
+    consoleError.mockRestore();
+
+    await press('Restart Maksab');
+
+    expect(await screen.findByTestId('projected-net')).toHaveTextContent('476.864');
+  });
+});
+
+describe('Home', () => {
+  it('shows the projected net of the café', async () => {
+    await renderApp({ caseName: 'cafe' });
+
+    expect(screen.getByTestId('projected-net')).toHaveTextContent('476.864');
+  });
+
+  it('says that an incomplete cost can lower the net', async () => {
+    await renderApp({ caseName: 'cafe' });
+
+    expect(screen.getByText('May be lower: 1 item has an incomplete cost')).toBeOnTheScreen();
+  });
+
+  it('reads a negative net as an amount', async () => {
+    await renderApp({ caseName: 'edge-cases' });
+
+    expect(screen.getByLabelText('minus 96.54 UAE dirham')).toBeOnTheScreen();
+  });
+
+  it('shows Arabic-Indic digits when they are chosen', async () => {
+    await renderApp({ caseName: 'cafe' });
+    await press('Settings');
+    await press('١٢٣');
+
+    await press('Back');
+
+    expect(await screen.findByTestId('projected-net')).toHaveTextContent('٤٧٦٫٨٦٤');
   });
 });
 

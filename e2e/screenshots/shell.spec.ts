@@ -34,3 +34,11 @@ test('home and settings', async ({ app }) => {
   await app.press(app.t('save'));
   await captureScreen(app, 'settings-currency-change');
 });
+
+test('a loss and damaged storage', async ({ app }) => {
+  await app.open({ caseName: 'edge-cases', now: '2027-01-10T09:00:00Z' });
+  await captureScreen(app, 'home-loss');
+  await app.page.evaluate(() => localStorage.setItem('maksab/data/records/manifest', '{'));
+  await app.restart();
+  await captureScreen(app, 'startup-read-failure');
+});
