@@ -56,7 +56,7 @@ export function Pager({ page, label, previousLabel, nextLabel }: PagerProps) {
         onPress={() => page.moveBy(-1)}
       />
       <Text
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="caption"
         weight="semibold"
         align="center"

@@ -7,4 +7,5 @@ export { sumPurchaseAmounts } from './monthMaterials';
 export * from './monthResult';
 export { type ChannelSales, listChannelSales } from './monthSales';
 export { getMonthData } from './monthTerms';
+export * from './purchaseEntries';
 export * from './trend';

@@ -102,11 +102,6 @@ export function createCopyUnitsChanges(
   });
 }
 
-/** The prefilled amount of a purchase; null when the material has no price. */
-export function calculatePurchaseAmount(material: Material, packs: Decimal): Big | null {
-  return material.packPrice === null ? null : toBig(packs).times(material.packPrice);
-}
-
 /** A line of `packs` of the material's current pack, or an amount only when `material` is null. */
 export function createPurchaseLinePayload(
   monthId: string,

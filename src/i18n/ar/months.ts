@@ -53,6 +53,7 @@ export const months = {
     otherHint: 'يُضاف إلى المشتريات المفصّلة. امسحه إن كانت تشمله.',
     totalWithoutVat: 'المجموع قبل الضريبة',
     pack: '{{size}} بسعر {{price}}',
+    boughtPack: 'حجم العبوة المشتراة {{size}}',
     packs: 'عدد العبوات',
     packsLabel: '{{name}}، عدد العبوات',
     paid: 'المدفوع',

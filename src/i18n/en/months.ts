@@ -55,6 +55,7 @@ export const months = {
     otherHint: 'Added to the itemized purchases. Clear it if they already cover it.',
     totalWithoutVat: 'Total without VAT',
     pack: '{{price}} for {{size}}',
+    boughtPack: 'Bought in packs of {{size}}',
     packs: 'Packs',
     packsLabel: '{{name}}, packs',
     paid: 'Paid',

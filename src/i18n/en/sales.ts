@@ -23,7 +23,7 @@ export const sales = {
   split: {
     title: 'Split between channels',
     title_service: 'Split between categories',
-    hint: 'Each total you enter is shared out like this.',
+    hint: 'A first total is shared out like this. After that it keeps its own split.',
     share: '{{name}} {{share}}',
     openDays: 'Days open a month',
     openDaysValue: 'Days open: {{days}}',

@@ -8,6 +8,7 @@ import { EditorHeader } from '@/components/forms/EditorHeader';
 import { FormAmountField, FormTextField } from '@/components/forms/FormFields';
 import { getChangedFields } from '@/components/forms/getChangedFields';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
@@ -34,6 +35,7 @@ function toPayload({ name, kind, fees }: ChannelFormOutput): Payloads['channel']
 export function ChannelEditorScreen({ navigation, route }: ScreenProps<'ChannelEditor'>) {
   const t = useText('channels');
   const tCommon = useText('common');
+  const tItems = useText('items');
   const save = useSave();
   const deleteChannel = useDeleteChannel();
   const { requireAccess } = useTierGate();
@@ -69,8 +71,10 @@ export function ChannelEditorScreen({ navigation, route }: ScreenProps<'ChannelE
     );
   }
 
-  function updateChannel(id: string, values: ChannelFormOutput): Promise<boolean> {
+  async function updateChannel(id: string, values: ChannelFormOutput): Promise<boolean> {
     const fields = getChangedFields(toPayload(channelSchema.parse(defaultValues)), toPayload(values));
+    // An update would bring back a channel that another device has deleted, even with no fields.
+    if (Object.keys(fields).length === 0) return true;
     return save([{ action: 'update', type: 'channel', id, fields }], { message: tCommon('saved') });
   }
 
@@ -92,6 +96,9 @@ export function ChannelEditorScreen({ navigation, route }: ScreenProps<'ChannelE
         />
       }
     >
+      {channel && !channels.has(channel.id) && (
+        <Banner tone="warning" message={tItems('editor.deletedElsewhere')} />
+      )}
       <Card>
         {!isService && <ChannelKindChoice form={form} isNew={!channel} />}
         {isService && !channel && <CategoryPresets form={form} />}

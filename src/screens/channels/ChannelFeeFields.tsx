@@ -15,7 +15,7 @@ import { FEE_BASES, feesSchema, MARK_DIRTY, type ChannelForm } from './channelFo
 const COMMISSION_BASES = ['price', 'netPrice'] as const;
 const UNIT_FEES = ['fixedFee', 'packagingCost'] as const;
 
-export function ChannelFeeFields({ form: { control, setValue } }: { form: ChannelForm }) {
+export function ChannelFeeFields({ form: { control, setValue, formState } }: { form: ChannelForm }) {
   const t = useText('channels');
   const format = useFormat();
   const { vatRate, vatIncludedInPrice } = useBusiness();
@@ -23,6 +23,15 @@ export function ChannelFeeFields({ form: { control, setValue } }: { form: Channe
   const perUnitFees = feesSchema.safeParse(fees).data;
   // The two bases are the same amount unless prices include VAT.
   const hasCommissionBase = vatIncludedInPrice && !isZero(toBig(vatRate)) && fees.commissionPct !== '';
+
+  // The saved amount is per unit. Read as per order it would be divided again, so it shows only under its own basis.
+  function changeBasis(name: (typeof UNIT_FEES)[number], basis: (typeof FEE_BASES)[number]) {
+    if (basis === fees[`${name}Basis`]) return;
+    const savedText = formState.defaultValues?.fees?.[name] ?? '';
+    if (basis === 'order' && fees[name] === savedText) setValue(`fees.${name}`, '', MARK_DIRTY);
+    if (basis === 'unit' && fees[name] === '') setValue(`fees.${name}`, savedText, MARK_DIRTY);
+    setValue(`fees.${name}Basis`, basis, MARK_DIRTY);
+  }
 
   return (
     <>
@@ -71,7 +80,7 @@ export function ChannelFeeFields({ form: { control, setValue } }: { form: Channe
                   accessibilityLabel={t(`editor.${name}Basis`)}
                   options={FEE_BASES.map((value) => ({ value, label: t(`editor.feeBases.${value}`) }))}
                   value={basis}
-                  onChange={(value) => setValue(`fees.${name}Basis`, value, MARK_DIRTY)}
+                  onChange={(value) => changeBasis(name, value)}
                 />
               ) : null}
             </View>

@@ -76,6 +76,15 @@ describe('channels', () => {
     expect(await findCell('bun, Delivery app')).toHaveTextContent('—Not sold');
   });
 
+  it('does not read a saved fee per item as a fee per order', async () => {
+    await openBakery('Channels', { channels: [buildChannel({ fixedFee: '0.1' })] });
+    await press(/^store/);
+
+    await press('Per order');
+
+    expect(screen.getByLabelText('Fixed fee')).toHaveDisplayValue('');
+  });
+
   it('rejects a commission of 100% under its field', async () => {
     await openBakery('Channels');
     await press(/^store/);
@@ -127,6 +136,17 @@ describe('price matrix', () => {
 
     expect(await findCell('bread, app')).toHaveTextContent('−0.100at 0.400');
     expect(await findCell('bread, store')).toHaveTextContent('+9.500at 10.000');
+  });
+
+  it('changes the base price when there is one channel', async () => {
+    await openBakery('Prices and profit');
+    await press(/^bread, store/);
+
+    await fill('Price here', '12');
+    await press('Save');
+    await press(/^bread, store/);
+
+    expect(screen.getByText('Leave it empty to follow the base price, 12.000.')).toBeOnTheScreen();
   });
 
   it('marks an item as not sold in a channel', async () => {
@@ -194,6 +214,18 @@ describe('expected sales', () => {
 
     expect(screen.getByLabelText('bread, store')).toHaveDisplayValue('150');
     expect(screen.getByLabelText('bread, app')).toHaveDisplayValue('50');
+  });
+
+  it("keeps an item's own split when its total changes", async () => {
+    await openBakery('Expected sales', { channels: TWO_CHANNELS });
+    await fill('bread, store', '90');
+    await fill('bread, app', '10');
+
+    await press('A month');
+    await fill('bread', '110');
+    await press('By channel');
+
+    expect(screen.getByLabelText('bread, store')).toHaveDisplayValue('99');
   });
 
   it('remembers the open days', async () => {

@@ -30,7 +30,7 @@ export function hasEstimates(records: BusinessRecords): boolean {
 }
 
 /** Splits `monthlyTotal` over the channels that sell the item. Null removes the item's estimates. */
-export function createItemTotalChanges(
+function createSplitChanges(
   records: BusinessRecords,
   { item, cells }: ItemSummary,
   monthlyTotal: Decimal | null,
@@ -43,12 +43,24 @@ export function createItemTotalChanges(
   );
 }
 
+/** Sets the item's total. An item that has estimates keeps their proportions; any other is split by `shares`. */
+export function createItemTotalChanges(
+  records: BusinessRecords,
+  summary: ItemSummary,
+  monthlyTotal: Decimal | null,
+  shares: ChannelShares,
+): RecordChange[] {
+  const ownShares = Object.fromEntries(
+    summary.cells.map(({ id, channel }) => [channel.id, records.salesEstimates.get(id)?.unitCount ?? '0']),
+  );
+  const hasOwnShares = !isZero(sumItemEstimates(records, summary) ?? ZERO);
+  return createSplitChanges(records, summary, monthlyTotal, hasOwnShares ? ownShares : shares);
+}
+
 /** Splits every item's total again by `shares`. No total changes. */
 export function createResplitChanges(costing: Costing, shares: ChannelShares): RecordChange[] {
   const { records } = costing;
   return costing
     .listItemSummaries()
-    .flatMap((summary) =>
-      createItemTotalChanges(records, summary, sumItemEstimates(records, summary), shares),
-    );
+    .flatMap((summary) => createSplitChanges(records, summary, sumItemEstimates(records, summary), shares));
 }

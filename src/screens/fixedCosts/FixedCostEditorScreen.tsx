@@ -10,8 +10,8 @@ import { useSave } from '@/components/business/useSave';
 import { EditorHeader } from '@/components/forms/EditorHeader';
 import { createDecimalSchema, nameSchema } from '@/components/forms/fieldSchemas';
 import { FormAmountField, FormTextField } from '@/components/forms/FormFields';
-import { getChangedFields } from '@/components/forms/getChangedFields';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Chips';
@@ -30,6 +30,7 @@ import { useServices } from '@/stores/StoresProvider';
 import { useRecords } from '@/stores/useRecords';
 
 import { DepreciationCalculator, EndOfServiceCalculator } from './CostCalculators';
+import { createFixedCostUpdateChanges } from './fixedCostChanges';
 import { ForgottenCostsGuide } from './ForgottenCostsGuide';
 import { CALCULATORS, findCalculator, TEMPLATES, type TemplateKey } from './templates';
 import { useDeleteFixedCost } from './useDeleteFixedCost';
@@ -46,6 +47,7 @@ const MARK_DIRTY = { shouldDirty: true };
 export function FixedCostEditorScreen({ navigation, route }: ScreenProps<'FixedCostEditor'>) {
   const t = useText('fixedCosts');
   const tCommon = useText('common');
+  const tItems = useText('items');
   const format = useFormat();
   const save = useSave();
   const deleteFixedCost = useDeleteFixedCost();
@@ -81,17 +83,17 @@ export function FixedCostEditorScreen({ navigation, route }: ScreenProps<'FixedC
     return { name: values.name, amount, period: values.period };
   }
 
+  function createChanges(payload: Payloads['fixedCost']): RecordChange[] {
+    if (!fixedCost) return [{ action: 'put', type: 'fixedCost', id: createId(), payload }];
+    return createFixedCostUpdateChanges(
+      fixedCost.id,
+      toPayload(fixedCostSchema.parse(defaultValues)),
+      payload,
+    );
+  }
+
   const submitForm = handleSubmit(async (values) => {
-    const payload = toPayload(values);
-    const change: RecordChange = fixedCost
-      ? {
-          action: 'update',
-          type: 'fixedCost',
-          id: fixedCost.id,
-          fields: getChangedFields(toPayload(fixedCostSchema.parse(defaultValues)), payload),
-        }
-      : { action: 'put', type: 'fixedCost', id: createId(), payload };
-    if (await save([change], { message: tCommon('saved') })) closeEditor();
+    if (await save(createChanges(toPayload(values)), { message: tCommon('saved') })) closeEditor();
   });
 
   function applyTemplate(key: TemplateKey) {
@@ -139,6 +141,9 @@ export function FixedCostEditorScreen({ navigation, route }: ScreenProps<'FixedC
         />
       }
     >
+      {fixedCost && !fixedCosts.has(fixedCost.id) && (
+        <Banner tone="warning" message={tItems('editor.deletedElsewhere')} />
+      )}
       <HeadlineFigure
         label={t(includesVat ? 'editor.monthlyAmountWithoutVat' : 'editor.monthlyAmount')}
         amount={calculateMonthlyAmount(netAmount, period)}

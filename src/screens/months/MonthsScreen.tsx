@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { LockedFeature } from '@/components/business/LockedFeature';
 import { useTierGate } from '@/components/business/useTierGate';
+import { useIsLargeText } from '@/components/ui/accessibility';
 import { Badge } from '@/components/ui/Badge';
 import { TabHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
@@ -13,6 +13,7 @@ import { useCurrentMonthId, useRecords } from '@/stores/useRecords';
 
 import { AllMonthsGate } from './AllMonthsGate';
 import { ClosedMonth } from './ClosedMonth';
+import { LockedMonth } from './LockedMonth';
 import { MonthPickerSheet } from './MonthPickerSheet';
 import { findDefaultMonthId, getMonthStatus } from './monthStatus';
 import { OpenMonth } from './OpenMonth';
@@ -21,6 +22,7 @@ import { TrendCard } from './trend/TrendCard';
 function SelectedMonth({ navigation, route }: TabScreenProps<'Months'>) {
   const t = useText('months');
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   const records = useRecords();
   const currentMonthId = useCurrentMonthId();
   const { hasAccess } = useTierGate();
@@ -31,7 +33,7 @@ function SelectedMonth({ navigation, route }: TabScreenProps<'Months'>) {
   const selectMonth = (selectedMonthId: string) => navigation.setParams({ monthId: selectedMonthId });
 
   function renderBody() {
-    if (!isAccessible(monthId)) return <LockedFeature request={{ kind: 'month', monthId }} />;
+    if (!isAccessible(monthId)) return <LockedMonth monthId={monthId} />;
     const trend = <TrendCard selectedMonthId={monthId} onSelect={selectMonth} />;
     if (status === 'closed') return <ClosedMonth monthId={monthId} trend={trend} />;
     return <OpenMonth monthId={monthId} trend={trend} onPickMonth={() => setIsPickerOpen(true)} />;
@@ -39,7 +41,7 @@ function SelectedMonth({ navigation, route }: TabScreenProps<'Months'>) {
 
   const header = (
     <TabHeader
-      title={format.month(monthId)}
+      title={format.month(monthId, isLargeText ? 'short' : 'long')}
       onTitlePress={() => setIsPickerOpen(true)}
       actions={
         status !== 'empty' && (

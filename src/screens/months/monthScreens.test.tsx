@@ -118,6 +118,17 @@ describe('entering a month', () => {
     expect(screen.getByText('Close January as it is?')).toBeOnTheScreen();
   });
 
+  it('keeps the exclusion choice across steps', async () => {
+    await startJanuary();
+    await press('Review');
+    await toggle('Partial or unusual month');
+
+    await press('Income');
+    await press('Review');
+
+    expect(screen.getByText('Turn on to leave its sales out of your expected net.')).toBeOnTheScreen();
+  });
+
   it('leaves a month that is not over out of the projection by default', async () => {
     await startJanuary();
 
@@ -157,10 +168,21 @@ describe('a closed month', () => {
     expect(screen.getByTestId('reviewed-net')).toHaveTextContent(expectedNet);
   });
 
+  it('can be left out of the projection on the free tier', async () => {
+    await openClosedDecember({ isPro: false });
+    await press(/^Jan(uary)? 2027/);
+    await press('Previous year');
+    await press(/^December/);
+
+    await toggle('Partial or unusual month');
+
+    expect(screen.getByText('Its sales are left out of your expected net.')).toBeOnTheScreen();
+  });
+
   it('is locked on the free tier', async () => {
     await openClosedDecember({ isPro: false });
 
-    await press('January 2027');
+    await press(/^Jan(uary)? 2027/);
     await press('Previous year');
     await press(/^December/);
 

@@ -12,7 +12,12 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { SwitchRow } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
-import { calculatePriceBreakdown, createCellPriceChange, getProfitFormula } from '@/domain/costing';
+import {
+  calculatePriceBreakdown,
+  createCellPriceChange,
+  createSellingPriceChange,
+  getProfitFormula,
+} from '@/domain/costing';
 import { formatMoneyInput } from '@/domain/money';
 import { getCellId } from '@/domain/records';
 import { FIELD_RULES } from '@/domain/validation';
@@ -65,10 +70,17 @@ export function PriceSheet({ itemId, channelId, onClose }: PriceSheetProps) {
   const submitForm = handleSubmit(async (values) => {
     const fields = getChangedFields(priceSchema.parse(defaultValues), values);
     if (Object.keys(fields).length === 0) return onClose();
-    const isSaved = await save((records) => [createCellPriceChange(records, itemId, channelId, fields)], {
-      message: tCommon('saved'),
-      hasUndo: true,
-    });
+    const isSaved = await save(
+      (records) => [
+        fields.price && values.isOffered
+          ? createSellingPriceChange(records, itemId, channelId, fields.price)
+          : createCellPriceChange(records, itemId, channelId, fields),
+      ],
+      {
+        message: tCommon('saved'),
+        hasUndo: true,
+      },
+    );
     if (isSaved) onClose();
   });
 

@@ -28,6 +28,7 @@ function EntrySteps({ monthId, initialStep }: { monthId: string; initialStep: En
   const t = useText('months');
   const save = useSave();
   const [step, setStep] = useState(initialStep);
+  const [exclusionChoice, setExclusionChoice] = useState<boolean | null>(null);
   const request = { kind: 'month', monthId } as const;
   const hasAccess = useTierGate().hasAccess(request);
   // Clearing an earlier month's only figure, to type it again, must not lock the free tier out of it.
@@ -47,7 +48,14 @@ function EntrySteps({ monthId, initialStep }: { monthId: string; initialStep: En
       {step === 'units' && <UnitsStep monthId={monthId} />}
       {step === 'income' && <IncomeStep monthId={monthId} />}
       {step === 'purchases' && <PurchasesStep monthId={monthId} />}
-      {step === 'review' && <ReviewStep monthId={monthId} onOpenStep={setStep} />}
+      {step === 'review' && (
+        <ReviewStep
+          monthId={monthId}
+          exclusionChoice={exclusionChoice}
+          onExclusionChange={setExclusionChoice}
+          onOpenStep={setStep}
+        />
+      )}
       {step !== 'review' && (
         <NextStepButton label={t(`${step}.next`)} onPress={() => setStep(NEXT_STEPS[step])} />
       )}

@@ -6,15 +6,21 @@ import { AmountGridRow } from '@/components/forms/AmountGridRow';
 import { useAutoSaveAmount } from '@/components/forms/useAutoSaveAmount';
 import { Banner } from '@/components/ui/Banner';
 import { createMaterialUpdateChanges } from '@/domain/materials';
-import { findPriceUpdateOffer } from '@/domain/months';
-import type { Material, PurchaseLine } from '@/domain/records';
+import {
+  createPacksChanges,
+  findDifferentPack,
+  findEntryPriceOffer,
+  findPrefillPackPrice,
+  type PurchaseEntry,
+} from '@/domain/months';
+import type { Material } from '@/domain/records';
+import { toDisplayQuantity } from '@/domain/units';
 import { FIELD_RULES } from '@/domain/validation';
 import { useFormat } from '@/i18n/FormatProvider';
 import { useText } from '@/i18n/LocaleProvider';
 import { useServices } from '@/stores/StoresProvider';
 import { useRecords } from '@/stores/useRecords';
 
-import { createPacksChanges, hasTypedAmount, type PurchaseEntry } from './purchaseEntries';
 import type { PurchaseAmounts } from './usePurchaseAmounts';
 
 interface EntryProps {
@@ -22,13 +28,12 @@ interface EntryProps {
   amounts: PurchaseAmounts;
 }
 
-function PriceUpdateOffer({ material, line }: { material: Material; line: PurchaseLine }) {
+function PriceUpdateOffer({ entry, material }: { entry: PurchaseEntry; material: Material }) {
   const t = useText('months');
   const format = useFormat();
   const save = useSave();
   const { createId, clock } = useServices();
-  const { materials } = useRecords();
-  const offer = materials.has(material.id) && findPriceUpdateOffer(material, line, format.currency);
+  const offer = findEntryPriceOffer(useRecords(), entry);
   if (!offer) return null;
 
   const fields = { packPrice: offer.packPrice };
@@ -67,15 +72,26 @@ export function MaterialPurchaseRow({ entry, amounts, material }: EntryProps & {
   const format = useFormat();
   const save = useSave();
   const { createId } = useServices();
+  const records = useRecords();
   const { name, packPrice } = material;
-  const size = format.quantity(material.packSize, material.packUnit);
   // A prefilled amount is a placeholder: it arrives after Next has focused the input, and must not join what is typed.
-  const isPrefilled = entry.line !== null && !hasTypedAmount(material, entry.line);
+  const isPrefilled = findPrefillPackPrice(records, entry) !== null;
   const amountText = amounts.formatAmount(entry);
+
+  function describePack(): string {
+    const boughtPack = findDifferentPack(entry);
+    if (boughtPack) {
+      const { value, unit } = toDisplayQuantity(boughtPack.quantity, boughtPack.unit);
+      return t('purchases.boughtPack', { size: format.quantity(value, unit) });
+    }
+    const size = format.quantity(material.packSize, material.packUnit);
+    return packPrice === null ? size : t('purchases.pack', { size, price: format.money(packPrice) });
+  }
+
   return (
     <AmountGridRow
       title={name}
-      subtitle={packPrice === null ? size : t('purchases.pack', { size, price: format.money(packPrice) })}
+      subtitle={describePack()}
       amounts={[
         {
           id: 'packs',
@@ -83,7 +99,7 @@ export function MaterialPurchaseRow({ entry, amounts, material }: EntryProps & {
           caption: t('purchases.packs'),
           savedText: entry.line?.packs ?? '',
           rule: FIELD_RULES.units,
-          onSave: (packs) => save((records) => createPacksChanges(records, entry, packs, createId())),
+          onSave: (packs) => save((current) => createPacksChanges(current, entry, packs, createId())),
         },
         {
           id: 'amount',
@@ -96,7 +112,7 @@ export function MaterialPurchaseRow({ entry, amounts, material }: EntryProps & {
         },
       ]}
     >
-      {entry.line && <PriceUpdateOffer material={material} line={entry.line} />}
+      <PriceUpdateOffer entry={entry} material={material} />
     </AmountGridRow>
   );
 }

@@ -10,12 +10,11 @@ import { List } from '@/components/ui/List';
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { isZero, toBig } from '@/domain/decimal';
-import { getMonthData, sumPurchaseAmounts } from '@/domain/months';
+import { getMonthData, listPurchaseEntries, sumPurchaseAmounts } from '@/domain/months';
 import { filterByQuery } from '@/domain/search';
 import { useText } from '@/i18n/LocaleProvider';
 import { useRecords } from '@/stores/useRecords';
 
-import { listPurchaseEntries } from './purchaseEntries';
 import { MaterialPurchaseRow, PurchaseTotalField } from './PurchaseRow';
 import { StepIntro } from './StepParts';
 import { usePurchaseAmounts } from './usePurchaseAmounts';

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import { useSave } from '@/components/business/useSave';
 import { Banner } from '@/components/ui/Banner';
@@ -35,13 +35,15 @@ const WARNING_STEPS = {
   noPurchases: 'purchases',
 } as const;
 
-export function ReviewStep({
-  monthId,
-  onOpenStep,
-}: {
+interface ReviewStepProps {
   monthId: string;
+  /** Null until the owner touches the switch. */
+  exclusionChoice: boolean | null;
+  onExclusionChange: (isExcluded: boolean) => void;
   onOpenStep: (step: EntryStep) => void;
-}) {
+}
+
+export function ReviewStep({ monthId, exclusionChoice, onExclusionChange, onOpenStep }: ReviewStepProps) {
   const t = useText('months');
   const format = useFormat();
   const save = useSave();
@@ -54,9 +56,8 @@ export function ReviewStep({
   const month = format.monthName(monthId);
   // The units of a month that has days left would understate every projection, so it starts out excluded.
   const hasDaysLeft = addDays(useToday(), 1).slice(0, 7) <= monthId;
-  const [isExcludedFromBasis, setIsExcludedFromBasis] = useState(
-    getMonthData(costing.records, monthId).record?.isExcludedFromBasis ?? hasDaysLeft,
-  );
+  const isExcludedFromBasis =
+    exclusionChoice ?? getMonthData(costing.records, monthId).record?.isExcludedFromBasis ?? hasDaysLeft;
 
   function describeWarning(warning: ClosingWarning): string {
     if (warning.code !== 'incomeMismatch') return t(`review.warnings.${warning.code}`);
@@ -118,7 +119,7 @@ export function ReviewStep({
         )}
         {hasDaysLeft && <Banner icon="calendar-clock-outline" message={t('review.notOver', { month })} />}
         <RowGroup>
-          <ExclusionSwitch value={isExcludedFromBasis} onChange={setIsExcludedFromBasis} />
+          <ExclusionSwitch value={isExcludedFromBasis} onChange={onExclusionChange} />
         </RowGroup>
         <BreakdownCard result={result} />
         <MaterialGapCard result={result} />

@@ -1,6 +1,7 @@
 import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { TAB_ROLE } from '@/components/ui/accessibility';
 import { Button } from '@/components/ui/Button';
 import { useNumberPad } from '@/components/ui/numberPad/NumberPadProvider';
 import { Text } from '@/components/ui/Text';
@@ -17,7 +18,7 @@ export function StepTabs({ step, onSelect }: { step: EntryStep; onSelect: (step:
       {ENTRY_STEPS.map((tabStep, index) => (
         <Pressable
           key={tabStep}
-          role="tab"
+          role={TAB_ROLE}
           aria-selected={tabStep === step}
           onPress={() => {
             closePad();

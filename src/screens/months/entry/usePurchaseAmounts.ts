@@ -5,11 +5,10 @@ import { useDialog } from '@/components/ui/Dialog';
 import { addVat, removeVat } from '@/domain/calculators';
 import { isZero, toBig } from '@/domain/decimal';
 import { formatMoneyInput, roundMoney } from '@/domain/money';
+import { createAmountChanges, type PurchaseEntry } from '@/domain/months';
 import { useText } from '@/i18n/LocaleProvider';
 import { useServices } from '@/stores/StoresProvider';
 import { useBusiness } from '@/stores/useRecords';
-
-import { createAmountChanges, type PurchaseEntry } from './purchaseEntries';
 
 /** Shows and takes purchase amounts with or without VAT. They are always stored without it. */
 export function usePurchaseAmounts() {
