@@ -53,6 +53,10 @@ test('a menu reviewed across a restart sets prices in the chosen channel', async
   await scanDocument(app, 'menu');
   await app.press('Takeaway');
   await expect(app.getText('1.600 → 1.750')).toBeVisible();
+  // As when the system clears the app's cache.
+  await app.page
+    .locator('img[src^="blob:"]')
+    .evaluate((image: HTMLImageElement) => URL.revokeObjectURL(image.src));
   await app.restart();
   await openAiFeature(app, 'scan');
   await expect(app.getText('The photo is no longer on this phone', { exact: false })).toBeVisible();

@@ -42,7 +42,7 @@ test('scan', async ({ app, page, context }) => {
   await captureScreen(app, 'scan-06-uploading');
   await (await heldUpload).continue();
 
-  await app.press(app.t('scan:destination.vatExcluded'));
+  await app.press(app.t('scan:destination.registered.excluded'));
   await captureScreen(app, 'scan-07-invoice');
   await app.getText('Vanilla syrup').scrollIntoViewIfNeeded();
   await captureScreen(app, 'scan-08-invoice-rows');
@@ -61,7 +61,7 @@ test('scan', async ({ app, page, context }) => {
 
   await openAiFeature(app, 'scan');
   await scanDocument(app, 'invoice');
-  await app.press(app.t('scan:destination.vatIncluded'));
+  await app.press(app.t('scan:destination.registered.included'));
   await captureScreen(app, 'scan-13-invoice-warnings');
   await discardScan(app);
   await openAiFeature(app, 'scan');

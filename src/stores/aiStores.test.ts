@@ -61,14 +61,14 @@ beforeEach(async () => {
 
 describe('without consent', () => {
   it('sends no photo', async () => {
-    expect(await runScan()).toEqual({ phase: 'failed', failure: 'access' });
+    expect(await runScan()).toEqual({ phase: 'failed', failure: 'consent' });
     expect(listAiRequests(server)).toEqual([]);
   });
 
   it('sends no question', async () => {
     await askQuestion();
 
-    expect([getHistory()[0].failure, listAiRequests(server)]).toEqual(['access', []]);
+    expect([getHistory()[0].failure, listAiRequests(server)]).toEqual(['consent', []]);
   });
 });
 
@@ -103,6 +103,16 @@ describe('with consent', () => {
       interceptNextCall(loseResponse);
       await runScan();
       await startAiStores();
+
+      await runScan(ai.scan.retryScan);
+
+      expect([getJob().draft.rows.length, server.usage.scans]).toEqual([1, 1]);
+    });
+
+    it('is charged once when its session ends while it is being read', async () => {
+      interceptNextCall(async (respond) => (await respond()) && createErrorResponse(401, 'unauthorized'));
+      await runScan();
+      await device.signIn(TEST_EMAIL);
 
       await runScan(ai.scan.retryScan);
 

@@ -68,13 +68,15 @@ def delete_job(session: Session, key: JobKey) -> None:
     session.execute(delete(AiJob).filter_by(**key._asdict()))
 
 
-def delete_expired_jobs(now: datetime) -> None:
+def delete_expired_jobs(now: datetime) -> int:
+    """Delete one batch of any account's expired jobs, and return its row count."""
     key_columns = (AiJob.account_id, AiJob.kind, AiJob.id)
     expired_keys = (
         select(*key_columns).where(AiJob.expires_at <= now).limit(CLEANUP_BATCH_SIZE).with_for_update(skip_locked=True)
     )
     with begin_transaction() as session:
-        session.execute(delete(AiJob).where(tuple_(*key_columns).in_(expired_keys)))
+        statement = delete(AiJob).where(tuple_(*key_columns).in_(expired_keys)).returning(AiJob.id)
+        return len(session.scalars(statement).all())
 
 
 def count_attempt(session: Session, key: JobKey, local_time: datetime) -> None:

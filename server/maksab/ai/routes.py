@@ -3,12 +3,22 @@ import time
 from datetime import UTC, datetime
 from uuid import UUID
 
+import click
 from flask import Blueprint
 from kombu.exceptions import OperationalError as BrokerError
 
 from maksab.ai.access import require_ai_access, require_provider
 from maksab.ai.images import MAX_IMAGE_BYTES, decode_upload
-from maksab.ai.jobs import JobKey, build_failure_error, complete_job, delete_job, fail_job, start_job, wait_for_result
+from maksab.ai.jobs import (
+    JobKey,
+    build_failure_error,
+    complete_job,
+    delete_expired_jobs,
+    delete_job,
+    fail_job,
+    start_job,
+    wait_for_result,
+)
 from maksab.ai.provider import AiProvider, ProviderError, ProviderTimeoutError
 from maksab.ai.schemas import (
     AiProviderResponse,
@@ -28,7 +38,7 @@ from maksab.parsing import DEFAULT_MAX_BODY_BYTES, parse_json_body
 
 logger = logging.getLogger(__name__)
 
-blueprint = Blueprint("ai", __name__, url_prefix="/ai")
+blueprint = Blueprint("ai", __name__, url_prefix="/ai", cli_group=None)
 
 MAX_ASK_BODY_BYTES = 256 * 1024
 # Base64 takes 4 characters for 3 bytes.
@@ -116,3 +126,12 @@ def scan_document() -> ScanResponse | tuple[ScanPendingResponse, int]:
     if result is None:
         return ScanPendingResponse(status="pending"), 202
     return ScanResponse(**result, usage=read_current_usage(account_id))
+
+
+@blueprint.cli.command("delete-expired-ai-jobs")
+def delete_all_expired_jobs() -> None:
+    """Delete the photos, rows and answers of expired jobs. Run it every hour."""
+    total_count = 0
+    while batch_count := delete_expired_jobs(datetime.now(UTC)):
+        total_count += batch_count
+    click.echo(f"Deleted {total_count} expired jobs.")

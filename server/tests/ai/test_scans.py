@@ -161,6 +161,13 @@ class TestQueuedScan:
 
         assert list_stored_images(engine) == [b64decode(BLANK_PHOTO)]
 
+    @pytest.mark.parametrize(("elapsed_minutes", "expected_count"), [(14, 1), (16, 0)])
+    def test_cleanup_command_deletes_only_expired_scan(self, app, engine, elapsed_minutes, expected_count):
+        with time_machine.travel(datetime.now(UTC) + timedelta(minutes=elapsed_minutes)):
+            app.test_cli_runner().invoke(args=["delete-expired-ai-jobs"], catch_exceptions=False)
+
+        assert len(list_stored_images(engine)) == expected_count
+
     def test_account_deletion_removes_image(self, owner, engine):
         owner.request("DELETE", "/account")
 

@@ -53,7 +53,7 @@ export const scanDraftSchema = z.object({
   rows: z.array(draftRowSchema),
   monthId: z.string(),
   channelId: z.string().nullable(),
-  /** Null until a VAT-registered business has answered. */
+  /** Null until the owner has answered. `needsVatAnswer` says whether they must. */
   pricesIncludeVat: z.boolean().nullable(),
 });
 

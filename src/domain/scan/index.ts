@@ -5,6 +5,7 @@ export {
   getSupplierVatRate,
   getVatAdjustment,
   isVatRegistered,
+  needsVatAnswer,
   type TotalCheck,
 } from './invoiceTotals';
 export { createNameMatcher } from './nameMatching';

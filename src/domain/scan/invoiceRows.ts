@@ -16,7 +16,7 @@ import type { BusinessRecords, Material, Payloads, RecordChange } from '../recor
 import { convertToPackBaseUnit, fromBaseQuantity, getBaseUnit, type Quantity } from '../units';
 import { FIELD_RULES, normalizeName, validateDecimal } from '../validation';
 import type { ScanDraft } from './draft';
-import { adjustForVat, calculateLineAmount, getVatAdjustment } from './invoiceTotals';
+import { adjustForVat, calculateLineAmount, getVatAdjustment, hasVatInLineTotals } from './invoiceTotals';
 import {
   beginRowReview,
   hasErrors,
@@ -68,6 +68,7 @@ export function createInvoiceReviewer(costing: Costing, draft: ScanDraft, now: n
   const { records } = costing;
   const { business } = records;
   const vatAdjustment = getVatAdjustment(draft, business);
+  const addsVatByLine = vatAdjustment === 'add' && hasVatInLineTotals(draft, business);
   const addsPurchases = !isMonthClosed(records, draft.monthId);
 
   function reviewNewMaterial(review: RowReview, material: Material): RowReview {
@@ -137,10 +138,13 @@ export function createInvoiceReviewer(costing: Costing, draft: ScanDraft, now: n
     const pack = material ? convertPack(printedPack, material) : printedPack;
     if (!pack || getPackQuantity(pack).eq(0)) return rejectRow(review, 'unitMismatch');
     const line = calculateLineAmount(row, business);
-    if (line?.isMismatch) review.warnings.push('lineMismatch');
+    if (line?.status === 'different') review.warnings.push('lineMismatch');
 
-    const price = adjustForVat(basePrice, vatAdjustment, business);
-    const amount = line && adjustForVat(line.amount, vatAdjustment, business);
+    // Where line totals include VAT, a line whose total adds none is zero-rated, and one without a price has it already.
+    const isPaidAmount = addsVatByLine && (line?.status === 'equal' || !printedPrice);
+    const rowAdjustment = isPaidAmount ? 'none' : vatAdjustment;
+    const price = adjustForVat(basePrice, rowAdjustment, business);
+    const amount = line && adjustForVat(line.amount, rowAdjustment, business);
     const boughtMaterial: Material = {
       ...(material ?? { id: row.id, name: normalizeName(row.name), gramsPerMl: null, gramsPerPiece: null }),
       packSize: pack.packSize,

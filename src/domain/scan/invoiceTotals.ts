@@ -1,7 +1,7 @@
 import Big from 'big.js';
 
 import { addVat, removeVat } from '../calculators';
-import { COUNTRY_PRESETS } from '../countries';
+import { COUNTRY_PRESETS, hasVat } from '../countries';
 import { isZero, sum, toBig } from '../decimal';
 import { getCurrencyDigits } from '../money';
 import { parseDecimal } from '../parseDecimal';
@@ -11,8 +11,8 @@ import type { DraftRow, ScanDraft } from './draft';
 export interface LineAmount {
   /** On the same VAT basis as the line's pack price. */
   amount: Big;
-  /** The printed line total is not packs × price, with or without VAT. */
-  isMismatch: boolean;
+  /** How the printed line total compares with packs × price. */
+  status: 'unknown' | 'equal' | 'equalWithVat' | 'different';
 }
 
 export type TotalCheck =
@@ -48,11 +48,12 @@ export function calculateLineAmount(row: DraftRow, business: Business): LineAmou
   const packCount = parseOrNull(row.quantity);
   const price = parseOrNull(row.price);
   const lineTotal = parseOrNull(row.lineTotal);
-  if (!packCount || !price) return lineTotal && { amount: lineTotal, isMismatch: false };
+  if (!packCount || !price) return lineTotal && { amount: lineTotal, status: 'unknown' };
   const product = packCount.times(price);
-  if (!lineTotal) return { amount: product, isMismatch: false };
-  if (isWithinRounding(product, lineTotal, packCount, business))
-    return { amount: lineTotal, isMismatch: false };
+  if (!lineTotal) return { amount: product, status: 'unknown' };
+  if (isWithinRounding(product, lineTotal, packCount, business)) {
+    return { amount: lineTotal, status: 'equal' };
+  }
   // Many tax invoices print the price without VAT and the line total with it.
   const isTotalWithVat = isWithinRounding(
     addVat(product, getSupplierVatRate(business)),
@@ -60,7 +61,9 @@ export function calculateLineAmount(row: DraftRow, business: Business): LineAmou
     packCount,
     business,
   );
-  return isTotalWithVat ? { amount: product, isMismatch: false } : { amount: lineTotal, isMismatch: true };
+  return isTotalWithVat
+    ? { amount: product, status: 'equalWithVat' }
+    : { amount: lineTotal, status: 'different' };
 }
 
 /** Skipped rows count, since the printed total includes them. */
@@ -78,10 +81,27 @@ export function checkInvoiceTotal(draft: ScanDraft, business: Business): TotalCh
   return { status: isVatOnTop ? 'equalWithVat' : 'different', ...totals };
 }
 
+/** Whether the line totals include VAT that the prices do not. */
+export function hasVatInLineTotals(draft: ScanDraft, business: Business): boolean {
+  return draft.rows.some((row) => calculateLineAmount(row, business)?.status === 'equalWithVat');
+}
+
+/** What the invoice itself shows that an unregistered business paid; null when the owner must say. */
+function inferPaidVat(draft: ScanDraft, business: Business): VatAdjustment | null {
+  if (!hasVat(business.country)) return 'none';
+  const { status } = checkInvoiceTotal(draft, business);
+  if (status === 'equalWithVat' || hasVatInLineTotals(draft, business)) return 'add';
+  return status === 'equal' ? 'none' : null;
+}
+
+export function needsVatAnswer(draft: ScanDraft, business: Business): boolean {
+  return draft.docType === 'invoice' && (isVatRegistered(business) || inferPaidVat(draft, business) === null);
+}
+
 /** A registered business stores prices without the VAT that it reclaims; any other stores what it paid. */
 export function getVatAdjustment(draft: ScanDraft, business: Business): VatAdjustment {
   if (isVatRegistered(business)) return draft.pricesIncludeVat ? 'remove' : 'none';
-  return checkInvoiceTotal(draft, business).status === 'equalWithVat' ? 'add' : 'none';
+  return inferPaidVat(draft, business) ?? (draft.pricesIncludeVat === false ? 'add' : 'none');
 }
 
 export function adjustForVat(amount: Big, adjustment: VatAdjustment, business: Business): Big {

@@ -19,16 +19,24 @@ const TODAY = '2027-01-10';
 const NOW = Date.parse('2027-01-10T09:00:00Z');
 const EMPTY_ROW = { quantity: null, price: null, lineTotal: null, packSize: null, packUnit: null };
 const FLOUR_ROW = { name: 'Flour', quantity: '4', price: '2.200', packSize: '1', packUnit: 'kg' };
+const UNREGISTERED = { business: buildBusiness({ vatRate: '0' }) };
 const REGISTERED = { business: buildBusiness({ vatRate: '10' }) };
 
-/** Reviews a scan for the bakery, which uses 25 kg of flour a month at 2.000 a kg. */
+/** Reviews a scan for a bakery in a country without VAT, which uses 25 kg of flour a month at 2.000 a kg. */
 function runReview(
   docType,
   rows,
   { lists = {}, invoice = {}, draftFields = {}, rowFields = {}, ...options } = {},
 ) {
   const records =
-    options.records ?? buildRecords(buildBakeryLists({ salesEstimates: [buildSalesEstimate()], ...lists }));
+    options.records ??
+    buildRecords(
+      buildBakeryLists({
+        business: buildBusiness({ country: 'KW' }),
+        salesEstimates: [buildSalesEstimate()],
+        ...lists,
+      }),
+    );
   const scan = {
     id: 'scan',
     docType,
@@ -202,10 +210,31 @@ describe('an invoice', () => {
       expect(reviewFlour({ lineTotal: '9.680' }, options).listValues('purchaseLine')[0].amount).toBe('8.8');
     });
 
+    it('adds it for an unregistered business only to the lines whose totals show it', () => {
+      const rows = [
+        { ...FLOUR_ROW, lineTotal: '9.680' },
+        { ...FLOUR_ROW, name: 'Milk', lineTotal: '8.800' },
+      ];
+
+      const { listValues } = runReview('invoice', rows, { lists: UNREGISTERED });
+
+      expect(listValues('purchaseLine').map((line) => line.amount)).toEqual(['9.68', '8.8']);
+    });
+
+    it('asks an unregistered business when the invoice does not show it', () => {
+      expect(reviewFlour({}, { lists: UNREGISTERED }).review.blocker).toBe('vatUnanswered');
+    });
+
+    it('adds it when an unregistered business says that it was on top', () => {
+      const options = { lists: UNREGISTERED, draftFields: { pricesIncludeVat: false } };
+
+      expect(reviewFlour({}, options).listValues('material')).toEqual([{ packPrice: '2.42' }]);
+    });
+
     it('adds it for a business that paid it and is not registered', () => {
-      expect(reviewFlour({}, { invoice: { total: '9.680' } }).listValues('material')).toEqual([
-        { packPrice: '2.42' },
-      ]);
+      expect(
+        reviewFlour({}, { lists: UNREGISTERED, invoice: { total: '9.680' } }).listValues('material'),
+      ).toEqual([{ packPrice: '2.42' }]);
     });
   });
 
@@ -215,7 +244,7 @@ describe('an invoice', () => {
     ['12.000', 'different'],
     ['8.?00', 'unknown'],
   ])('checks 8.800 of rows against a total of %s as %s', (total, expectedStatus) => {
-    const { draft, records } = reviewFlour({}, { invoice: { total } });
+    const { draft, records } = reviewFlour({}, { lists: UNREGISTERED, invoice: { total } });
 
     expect(checkInvoiceTotal(draft, records.business).status).toBe(expectedStatus);
   });

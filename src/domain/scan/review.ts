@@ -6,7 +6,7 @@ import type { RecordChange } from '../records';
 import { normalizeSearchText } from '../search';
 import type { ScanDraft } from './draft';
 import { createInvoiceReviewer, isMonthClosed } from './invoiceRows';
-import { isVatRegistered } from './invoiceTotals';
+import { needsVatAnswer } from './invoiceTotals';
 import { createMenuReviewer, createSalesReviewer } from './itemRows';
 import { needsAttention, rejectRow, type RowReview, type RowReviewer } from './rowReview';
 
@@ -59,7 +59,9 @@ function reviewRows(costing: Costing, draft: ScanDraft, now: number): RowReview[
 
 function findDraftBlocker({ records }: Costing, draft: ScanDraft): ReviewBlocker | null {
   if (draft.docType === 'invoice') {
-    return isVatRegistered(records.business) && draft.pricesIncludeVat === null ? 'vatUnanswered' : null;
+    return needsVatAnswer(draft, records.business) && draft.pricesIncludeVat === null
+      ? 'vatUnanswered'
+      : null;
   }
   if (!records.channels.has(draft.channelId ?? '')) return 'channelMissing';
   return draft.docType === 'salesReport' && isMonthClosed(records, draft.monthId) ? 'monthClosed' : null;

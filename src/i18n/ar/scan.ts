@@ -102,9 +102,16 @@ export const scan = {
     channel: 'لأي قناة بيع؟',
     channel_home: 'لأي طريقة بيع؟',
     channel_service: 'لأي فئة؟',
-    vatQuestion: 'هل أسعار السطور شاملة الضريبة؟',
-    vatExcluded: 'قبل الضريبة',
-    vatIncluded: 'شاملة الضريبة',
+    registered: {
+      question: 'هل أسعار السطور شاملة الضريبة؟',
+      excluded: 'قبل الضريبة',
+      included: 'شاملة الضريبة',
+    },
+    unregistered: {
+      question: 'هل دفعت ضريبة فوق هذه الأسعار؟',
+      excluded: 'دفعت ضريبة فوقها',
+      included: 'لا ضريبة إضافية',
+    },
     vatRemoved: 'نطرح الضريبة لأنك تستردها.',
   },
   row: {
@@ -181,7 +188,7 @@ export const scan = {
   },
   blockers: {
     title: 'بقيت خطوة',
-    vatUnanswered: 'حدّد فوق السطور هل الأسعار شاملة الضريبة.',
+    vatUnanswered: 'أجب عن سؤال الضريبة فوق السطور.',
     channelMissing: 'اختر قناة البيع فوق السطور.',
     channelMissing_home: 'اختر طريقة البيع فوق السطور.',
     channelMissing_service: 'اختر الفئة فوق السطور.',

@@ -106,9 +106,10 @@ export const assistant = {
       message: 'You have reached today’s limit. It renews at midnight.',
     },
     attempts: { title: 'Too many tries today', message: 'You can try again after midnight.' },
-    access: {
-      title: 'This was not sent',
-      message: 'It needs sign-in, a subscription and your permission. Check them in Settings.',
+    access: { title: 'Check your account', message: 'This needs sign-in and a subscription. See Settings.' },
+    consent: {
+      title: 'Your permission is needed',
+      message: 'Allow sharing with the AI service in Settings, then try again.',
     },
   },
 };

@@ -88,9 +88,16 @@ export const scan = {
     },
     channel: 'Which channel is this for?',
     channel_service: 'Which category is this for?',
-    vatQuestion: 'Do the prices on its rows include VAT?',
-    vatExcluded: 'Before VAT',
-    vatIncluded: 'With VAT',
+    registered: {
+      question: 'Do the prices on its rows include VAT?',
+      excluded: 'Before VAT',
+      included: 'With VAT',
+    },
+    unregistered: {
+      question: 'Did you pay VAT on top of these prices?',
+      excluded: 'VAT on top',
+      included: 'No extra VAT',
+    },
     vatRemoved: 'VAT is taken off, since you reclaim it.',
   },
   row: {
@@ -170,7 +177,7 @@ export const scan = {
   },
   blockers: {
     title: 'One more step',
-    vatUnanswered: 'Above the rows, choose whether the prices include VAT.',
+    vatUnanswered: 'Above the rows, answer the question about VAT.',
     channelMissing: 'Above the rows, choose the channel.',
     channelMissing_service: 'Above the rows, choose the category.',
     monthClosed: 'This month is closed. Choose another, or reopen it under Months.',

@@ -62,6 +62,7 @@ it('saves the price that the owner corrected in review', async () => {
   await fill('Pack price', '2.400');
   await fill('Row total', '9.600');
   await press('Confirm');
+  await press('No extra VAT');
 
   await press('Save');
   await press('Save anyway');

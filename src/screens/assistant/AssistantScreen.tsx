@@ -1,7 +1,5 @@
 import { useRef, useState } from 'react';
 import { Keyboard, ScrollView } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useWriteGuard } from '@/components/business/useSave';
@@ -23,7 +21,6 @@ import { StarterQuestions } from './StarterQuestions';
 export function AssistantScreen() {
   const t = useText('assistant');
   const { language } = useLocale();
-  const insets = useSafeAreaInsets();
   const { confirm } = useDialog();
   const guardWrite = useWriteGuard();
   const { historyStore, pendingStore, sendQuestion, clearHistory } = useStores().ai.assistant;
@@ -91,20 +88,17 @@ export function AssistantScreen() {
     />
   );
   return (
-    // The keyboard covers the safe area that the screen already keeps clear.
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={{ flex: 1 }}>
-      <Screen hasList header={<Header title={t('title')} actions={clearButton} />} footer={renderFooter()}>
-        <ScrollView
-          ref={scrollRef}
-          contentContainerClassName="grow gap-3 px-4 py-2"
-          keyboardShouldPersistTaps="handled"
-          onScrollBeginDrag={Keyboard.dismiss}
-          onContentSizeChange={scrollToLatest}
-          onLayout={scrollToLatest}
-        >
-          {renderContent()}
-        </ScrollView>
-      </Screen>
-    </KeyboardAvoidingView>
+    <Screen hasList header={<Header title={t('title')} actions={clearButton} />} footer={renderFooter()}>
+      <ScrollView
+        ref={scrollRef}
+        contentContainerClassName="grow gap-3 px-4 py-2"
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
+        onContentSizeChange={scrollToLatest}
+        onLayout={scrollToLatest}
+      >
+        {renderContent()}
+      </ScrollView>
+    </Screen>
   );
 }

@@ -1,6 +1,7 @@
-import { Fragment } from 'react';
+import { Fragment, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
+import { useAnnouncement } from '@/components/ui/accessibility';
 import { Banner } from '@/components/ui/Banner';
 import { IconCircle } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -21,10 +22,13 @@ function AnswerBubble({ answer }: { answer: string | null }) {
   const t = useText('assistant');
   const format = useFormat();
   const { colors } = useTheme();
+  // An answer from the stored history is not news.
+  const [wasAwaited] = useState(answer === null);
+  useAnnouncement(wasAwaited ? (answer ?? t('thinking')) : undefined);
   return (
     <View className="flex-row items-start gap-2 pe-6">
       <IconCircle name="creation" size={32} />
-      <View aria-live="polite" className="shrink flex-row items-center gap-2 rounded-card bg-card px-4 py-3">
+      <View className="shrink flex-row items-center gap-2 rounded-card bg-card px-4 py-3">
         {answer === null && <ActivityIndicator color={colors.primary} />}
         <Text selectable color={answer === null ? 'secondary' : 'text'} className="shrink">
           {answer === null ? t('thinking') : answer.split('\n').map(format.isolate).join('\n')}

@@ -12,6 +12,7 @@ export const AI_FAILURES = [
   'quota',
   'attempts',
   'access',
+  'consent',
 ] as const;
 
 export type AiFailure = (typeof AI_FAILURES)[number];
@@ -29,8 +30,10 @@ const FAILURES_BY_ERROR_CODE: Record<string, AiFailure> = {
   attempt_limit_exceeded: 'attempts',
   unauthorized: 'access',
   subscription_required: 'access',
-  consent_required: 'access',
+  consent_required: 'consent',
 };
+
+const INCONCLUSIVE_FAILURES: readonly AiFailure[] = ['connection', 'server', 'storage', 'access'];
 
 export function getAiFailure(error: unknown): AiFailure {
   if (error instanceof StorageError) return 'storage';
@@ -42,5 +45,5 @@ export function getAiFailure(error: unknown): AiFailure {
  * new one, since the server remembers a failure too. `failure` is null when the app was closed mid-call.
  */
 export function isOutcomeUnknown(failure: AiFailure | null): boolean {
-  return failure === null || failure === 'connection' || failure === 'server' || failure === 'storage';
+  return failure === null || INCONCLUSIVE_FAILURES.includes(failure);
 }

@@ -3,6 +3,7 @@ import { ActivityIndicator, Image, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useWriteGuard } from '@/components/business/useSave';
+import { useAnnouncement } from '@/components/ui/accessibility';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
@@ -56,6 +57,10 @@ export function ReadingStep({ job, onRetake }: ReadingStepProps) {
   const progress = useStore(progressStore);
   const header = <Header title={t(`docTypes.${job.docType}.name`)} />;
   const cancel = { label: tCommon('cancel'), onPress: () => void guardWrite(endScan()) };
+  const progressTitle = t(progress.phase === 'uploading' ? 'reading.uploading' : 'reading.title');
+  const title =
+    progress.phase === 'failed' ? tAssistant(`failures.${progress.failure}.title`) : progressTitle;
+  useAnnouncement(title);
 
   // A job that nothing is running was interrupted by a restart.
   useEffect(() => {
@@ -77,7 +82,7 @@ export function ReadingStep({ job, onRetake }: ReadingStepProps) {
         <EmptyState
           icon={isPhotoAtFault ? 'image-broken-variant' : 'cloud-alert-outline'}
           tone="warning"
-          title={tAssistant(`failures.${failure}.title`)}
+          title={title}
           message={tAssistant(`failures.${failure}.message`)}
           action={isPhotoAtFault ? retake : retry}
         >
@@ -95,8 +100,8 @@ export function ReadingStep({ job, onRetake }: ReadingStepProps) {
           accessibilityLabel={t('photo.label')}
           style={THUMBNAIL_STYLE}
         />
-        <Text role="heading" aria-live="polite" variant="heading" align="center">
-          {t(progress.phase === 'uploading' ? 'reading.uploading' : 'reading.title')}
+        <Text role="heading" variant="heading" align="center">
+          {title}
         </Text>
         {progress.phase === 'uploading' ? (
           <UploadBar fraction={progress.fraction} />

@@ -7,7 +7,7 @@ import { Field } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { getDayStart } from '@/domain/calendar';
-import { isMonthClosed, isVatRegistered, type ScanDraft } from '@/domain/scan';
+import { isMonthClosed, isVatRegistered, needsVatAnswer, type ScanDraft } from '@/domain/scan';
 import { useFormat } from '@/i18n/FormatProvider';
 import { useText } from '@/i18n/LocaleProvider';
 import { MonthPickerSheet } from '@/screens/months/MonthPickerSheet';
@@ -27,6 +27,7 @@ export function DestinationCard({ draft, onChange }: DestinationProps) {
   const { records, channels } = useCosting();
   const [isMonthSheetOpen, setIsMonthSheetOpen] = useState(false);
   const { docType, invoice, monthId, pricesIncludeVat } = draft;
+  const vatStatus = isVatRegistered(records.business) ? 'registered' : 'unregistered';
   const invoiceDate = invoice?.date && format.date(getDayStart(invoice.date, records.business.country));
   const details = [invoice?.number, invoiceDate].flatMap((text) => (text ? format.isolate(text) : []));
 
@@ -65,16 +66,16 @@ export function DestinationCard({ draft, onChange }: DestinationProps) {
           />
         </Field>
       )}
-      {docType === 'invoice' && isVatRegistered(records.business) && (
+      {needsVatAnswer(draft, records.business) && (
         <Field
-          label={t('destination.vatQuestion')}
-          hint={pricesIncludeVat ? t('destination.vatRemoved') : undefined}
+          label={t(`destination.${vatStatus}.question`)}
+          hint={vatStatus === 'registered' && pricesIncludeVat ? t('destination.vatRemoved') : undefined}
         >
           <Chips
-            accessibilityLabel={t('destination.vatQuestion')}
+            accessibilityLabel={t(`destination.${vatStatus}.question`)}
             options={[
-              { value: 'false', label: t('destination.vatExcluded') },
-              { value: 'true', label: t('destination.vatIncluded') },
+              { value: 'false', label: t(`destination.${vatStatus}.excluded`) },
+              { value: 'true', label: t(`destination.${vatStatus}.included`) },
             ]}
             value={pricesIncludeVat === null ? null : String(pricesIncludeVat)}
             onChange={(value) => onChange({ pricesIncludeVat: value === 'true' })}
