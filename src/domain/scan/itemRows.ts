@@ -1,6 +1,6 @@
-import { type Costing, createCellPriceChange } from '../costing';
+import { type Costing, createSellingPriceChange, isSoldAtBasePriceOnly } from '../costing';
 import { calculateUnitProfit } from '../costing/profitFormula';
-import { calculatePercentage, multiply, toNullableBig } from '../decimal';
+import { calculatePercentage, multiply, toNullableBig, toStoredDecimal } from '../decimal';
 import { createSaleLineChanges, getMonthData } from '../months';
 import { type BusinessRecords, getSaleLineId, type Item, type RecordChange } from '../records';
 import { FIELD_RULES, normalizeName } from '../validation';
@@ -19,8 +19,11 @@ function findItem(records: BusinessRecords, row: DraftRow): Item | undefined {
   return item?.archived ? undefined : item;
 }
 
-/** The new item has no base price, so that it is sold only in the scan's channel. */
-function createItemChanges({ business }: BusinessRecords, row: DraftRow): RecordChange[] {
+function createItemChanges(
+  { business }: BusinessRecords,
+  row: DraftRow,
+  basePrice: string | null = null,
+): RecordChange[] {
   if (row.action !== 'create') return [];
   const payload = {
     name: normalizeName(row.name),
@@ -30,7 +33,7 @@ function createItemChanges({ business }: BusinessRecords, row: DraftRow): Record
     wastePct: '0',
     commissionPerJob: '0',
     jobCommissionPct: '0',
-    basePrice: null,
+    basePrice,
     archived: false,
     iconName: null,
   } as const;
@@ -49,10 +52,11 @@ export function createMenuReviewer(costing: Costing, { channelId }: ScanDraft): 
     const itemId = item?.id ?? row.id;
     const cell = item && costing.getCell(itemId, channelId);
     if (cell?.price.eq(price)) return { ...review, oldValue: price, newValue: price };
-    const changes = [
-      ...createItemChanges(records, row),
-      createCellPriceChange(records, itemId, channelId, { price, isOffered: true }),
-    ];
+    // Among several channels a new item gets no base price, so that it is sold only in the scan's channel.
+    const changes =
+      !item && isSoldAtBasePriceOnly(records, itemId)
+        ? createItemChanges(records, row, toStoredDecimal(price))
+        : [...createItemChanges(records, row), createSellingPriceChange(records, itemId, channelId, price)];
     if (!cell) return { ...review, newValue: price, changes };
 
     if (isLargeChange(calculatePercentage(price.minus(cell.price), cell.price))) {

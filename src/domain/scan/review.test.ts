@@ -3,6 +3,7 @@ import {
   buildBakeryLists,
   buildBusiness,
   buildChannel,
+  buildChannelIncome,
   buildItem,
   buildMaterial,
   buildPriceHistory,
@@ -315,6 +316,10 @@ describe('a menu', () => {
     ).toEqual([{ itemId: 'bread', channelId: 'app', price: '12', isOffered: true }]);
   });
 
+  it('sets the base price when there is one channel', () => {
+    expect(runReview('menu', [BREAD_ROW]).listValues('item')).toEqual([{ basePrice: '12' }]);
+  });
+
   it('waits for a choice among several channels', () => {
     const lists = { channels: [buildChannel(), buildChannel({ id: 'app' })] };
 
@@ -329,7 +334,7 @@ describe('a menu', () => {
     const lists = { business: buildBusiness({ type: 'service' }) };
 
     expect(runReview('menu', [{ name: 'Polish', price: '30' }], { lists }).listValues('item')).toMatchObject([
-      { name: 'Polish', kind: 'service', basePrice: null },
+      { name: 'Polish', kind: 'service', basePrice: '30' },
     ]);
   });
 
@@ -339,7 +344,7 @@ describe('a menu', () => {
 
     const { changes } = reviewScan(createCosting(records), { ...draft, rows }, NOW);
 
-    expect(changes.map((change) => change.id)).toEqual(['bread:store']);
+    expect(changes.map((change) => change.id)).toEqual(['bread']);
   });
 
   it('does not save to an item that was archived during the review', () => {
@@ -363,6 +368,17 @@ describe('a sales report', () => {
     const lists = { saleLines: [buildSaleLine({ monthId: '2027-01' })] };
 
     expect(String(runReview('salesReport', [BREAD_ROW], { lists }).review.rows[0].oldValue)).toBe('100');
+  });
+
+  it('removes an income that was prefilled from the old units', () => {
+    const month = { monthId: '2027-01' };
+    const lists = { saleLines: [buildSaleLine(month)], channelIncomes: [buildChannelIncome(month)] };
+
+    expect(runReview('salesReport', [BREAD_ROW], { lists }).review.changes).toContainEqual({
+      action: 'delete',
+      type: 'channelIncome',
+      id: '2027-01:store',
+    });
   });
 
   it('asks the owner about an unknown name', () => {

@@ -2,6 +2,7 @@ import type Big from 'big.js';
 
 import type { Costing } from '../costing';
 import { sum } from '../decimal';
+import { createIncomeResetChanges } from '../months';
 import type { RecordChange } from '../records';
 import { normalizeSearchText } from '../search';
 import type { ScanDraft } from './draft';
@@ -67,6 +68,16 @@ function findDraftBlocker({ records }: Costing, draft: ScanDraft): ReviewBlocker
   return draft.docType === 'salesReport' && isMonthClosed(records, draft.monthId) ? 'monthClosed' : null;
 }
 
+function listChanges(
+  { records }: Costing,
+  draft: ScanDraft,
+  includedRows: readonly RowReview[],
+): RecordChange[] {
+  const changes = includedRows.flatMap((review) => review.changes);
+  if (draft.docType !== 'salesReport' || draft.channelId === null) return changes;
+  return [...changes, ...createIncomeResetChanges(records, draft.monthId, [draft.channelId])];
+}
+
 /** The draft's month must be loaded: an unloaded month looks open and empty. */
 export function reviewScan(costing: Costing, draft: ScanDraft, now: number): ScanReview {
   const rows = reviewRows(costing, draft, now);
@@ -85,6 +96,6 @@ export function reviewScan(costing: Costing, draft: ScanDraft, now: number): Sca
       draft.docType === 'invoice' ? 0 : draft.rows.filter((row) => row.action === 'create').length,
     monthlyImpact: impacts.length > 0 ? sum(impacts) : null,
     blocker,
-    changes: blocker ? [] : includedRows.flatMap((review) => review.changes),
+    changes: blocker ? [] : listChanges(costing, draft, includedRows),
   };
 }
