@@ -103,7 +103,7 @@ test('a cancelled or failed purchase changes nothing', async ({ app }) => {
 test('a trial unlocks every paid screen, on a second device too', async ({ app, secondApp }) => {
   const { email, device } = await createAccount(1);
   // Without consent, its sheet would cover the unlocked AI screens.
-  const payload = { granted: true, grantedAt: new Date().toISOString() };
+  const payload = { granted: true, grantedAt: new Date().toISOString(), providerName: 'Sample AI' };
   await device.save([{ action: 'put', type: 'aiConsent', id: AI_CONSENT_ID, payload }]);
   await device.sync.syncNow();
   await openAccount(app, email);

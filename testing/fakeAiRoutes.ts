@@ -6,7 +6,7 @@ export const GRANT_CONSENT: RecordChange = {
   action: 'put',
   type: 'aiConsent',
   id: 'consent',
-  payload: { granted: true, grantedAt: '2027-01-01T09:00:00.000Z' },
+  payload: { granted: true, grantedAt: '2027-01-01T09:00:00.000Z', providerName: 'Sample AI' },
 };
 
 const FLOUR_INVOICE = {

@@ -72,6 +72,25 @@ describe('without consent', () => {
   });
 });
 
+describe('after the operator changes the provider', () => {
+  beforeEach(async () => {
+    await device.recordState.save([GRANT_CONSENT]);
+    server.routes['GET /ai/provider'] = () => ({ status: 200, body: { name: 'Another AI' } });
+  });
+
+  it('sends no question', async () => {
+    await askQuestion();
+
+    expect([getHistory()[0].failure, listAiRequests(server)]).toEqual(['consent', []]);
+  });
+
+  it('withdraws the consent, so that the owner is asked again', async () => {
+    await askQuestion();
+
+    expect(device.recordState.records.aiConsent.granted).toBe(false);
+  });
+});
+
 describe('with consent', () => {
   beforeEach(() => device.recordState.save([GRANT_CONSENT]));
 

@@ -15,7 +15,10 @@ from maksab.sync.repository import read_payload
 
 def has_consent(session: Session, account_id: UUID) -> bool:
     consent = read_payload(session, account_id, "aiConsent", AI_CONSENT_ID)
-    return consent is not None and consent["granted"] is True
+    if consent is None or consent["granted"] is not True:
+        return False
+    provider = get_services().ai_provider
+    return provider is None or consent["providerName"] == provider.name
 
 
 def require_ai_access(account_id: UUID) -> None:
@@ -23,7 +26,7 @@ def require_ai_access(account_id: UUID) -> None:
         if not is_entitled(session, account_id, datetime.now(UTC)):
             raise ApiError(402, "subscription_required", "The account has no active subscription.")
         if not has_consent(session, account_id):
-            raise ApiError(403, "consent_required", "The account has no aiConsent record with granted set to true.")
+            raise ApiError(403, "consent_required", "No aiConsent record is granted for the current provider.")
 
 
 def require_provider() -> AiProvider:

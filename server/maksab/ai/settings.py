@@ -3,6 +3,8 @@ from typing import Self
 from pydantic import Field, SecretStr, model_validator
 from pydantic_settings import BaseSettings
 
+from maksab.records.fields import MAX_NAME_LENGTH
+
 
 class AiSettings(BaseSettings):
     """Settings of the AI features. They are off unless the four provider settings are given."""
@@ -11,7 +13,7 @@ class AiSettings(BaseSettings):
     ai_api_key: SecretStr = SecretStr("")
     ai_model: str = ""
     # Shown to the owner before they consent.
-    ai_provider_name: str = ""
+    ai_provider_name: str = Field(default="", max_length=MAX_NAME_LENGTH)
 
     # The app gives up on a call after 15 s.
     ai_response_deadline_seconds: float = Field(default=12, gt=0, le=12)

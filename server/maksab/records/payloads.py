@@ -179,6 +179,8 @@ class PurchaseLine(Payload):
 class AiConsent(Payload):
     granted: bool
     granted_at: Timestamp | None
+    # The provider that the consent sheet named. The consent covers no other.
+    provider_name: Name | None
 
     def derive_id(self) -> str:
         return AI_CONSENT_ID

@@ -42,8 +42,8 @@ PHOTO = encode_image(Image.linear_gradient("L"))
 BLANK_PHOTO = encode_image(Image.new("L", (64, 64), "white"))
 
 
-def push_consent(device, granted=True, **sync_fields):
-    payload = {"granted": granted, "grantedAt": "2025-01-01T10:00:00.000Z"}
+def push_consent(device, granted=True, provider_name=CannedProvider.name, **sync_fields):
+    payload = {"granted": granted, "grantedAt": "2025-01-01T10:00:00.000Z", "providerName": provider_name}
     device.push(build_record("aiConsent", "consent", payload, **sync_fields))
 
 

@@ -36,6 +36,14 @@ def test_account_that_withdrew_consent_does_not_reach_provider(owner, provider, 
     assert provider.calls == []
 
 
+@for_each_call
+def test_consent_for_another_provider_does_not_reach_provider(owner, provider, post):
+    push_consent(owner, provider_name="Another AI", updatedAt="2025-01-02T10:00:00.000Z")
+
+    assert get_error(post(owner)) == (403, "consent_required")
+    assert provider.calls == []
+
+
 def test_provider_is_named_before_consent_without_being_called(device, provider):
     assert device.request("GET", "/ai/provider").json == {"name": "Sample AI"}
     assert provider.calls == []

@@ -29,7 +29,7 @@ FIELDS_MISSING_FROM_CASES = {
     "monthRecord": {"incomeTotal": "0", "purchasesTotal": "0", "closedAt": UPDATED_AT, "snapshot": None},
 }
 OTHER_RECORDS = [
-    build_record("aiConsent", "consent", {"granted": True, "grantedAt": UPDATED_AT}),
+    build_record("aiConsent", "consent", {"granted": True, "grantedAt": UPDATED_AT, "providerName": "Sample AI"}),
     build_record(
         "suggestionDismissal",
         "price:latte:app",

@@ -20,7 +20,7 @@ export function AiConsentSection() {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function changeConsent(isGranted: boolean) {
-    if (!isGranted) void saveConsent(false);
+    if (!isGranted) void saveConsent(null);
     else if (isSignedIn) setIsSheetOpen(true);
     else navigation.navigate('SignIn');
   }

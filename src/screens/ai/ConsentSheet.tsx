@@ -8,8 +8,7 @@ import { LoadingState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { toTimestamp } from '@/domain/calendar';
-import { AI_CONSENT_ID } from '@/domain/records';
+import { createConsentChange, WITHDRAW_CONSENT } from '@/domain/assistant/consent';
 import { useText } from '@/i18n/LocaleProvider';
 import { getAiFailure, type AiFailure } from '@/stores/ai/aiFailure';
 import { useStores } from '@/stores/StoresProvider';
@@ -22,14 +21,12 @@ const CONSENT_POINTS = [
 
 type ProviderState = { name: string } | { failure: AiFailure } | null;
 
-/** Returns a function that stores the owner's choice, and resolves to whether it was stored. */
-export function useSaveConsent(): (granted: boolean) => Promise<boolean> {
+/** Returns a function that stores consent for the named provider, or withdraws it when the name is null. */
+export function useSaveConsent(): (providerName: string | null) => Promise<boolean> {
   const { clock } = useStores().services;
   const save = useSave();
-  return (granted) => {
-    const payload = { granted, grantedAt: granted ? toTimestamp(clock.now()) : null };
-    return save([{ action: 'put', type: 'aiConsent', id: AI_CONSENT_ID, payload }]);
-  };
+  return (providerName) =>
+    save([providerName === null ? WITHDRAW_CONSENT : createConsentChange(providerName, clock.now())]);
 }
 
 /** The state is null while the name loads. */
@@ -54,8 +51,8 @@ export function ConsentSheet({ onClose }: { onClose: () => void }) {
   const saveConsent = useSaveConsent();
   const [provider, reloadProvider] = useProvider();
 
-  async function grantConsent() {
-    if (await saveConsent(true)) onClose();
+  async function grantConsent(providerName: string) {
+    if (await saveConsent(providerName)) onClose();
   }
 
   if (provider === null || 'failure' in provider) {
@@ -81,7 +78,7 @@ export function ConsentSheet({ onClose }: { onClose: () => void }) {
       onClose={onClose}
       footer={
         <>
-          <Button label={t('consent.allow')} onPress={() => void grantConsent()} />
+          <Button label={t('consent.allow')} onPress={() => void grantConsent(provider.name)} />
           <Button label={t('consent.decline')} variant="neutral" onPress={onClose} />
         </>
       }

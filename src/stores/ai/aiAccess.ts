@@ -1,6 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { fetchAiProvider } from '@/api/aiCalls';
 import { ApiError } from '@/api/apiError';
+import { WITHDRAW_CONSENT } from '@/domain/assistant/consent';
 import { DAILY_QUOTA, type QuotaKind, type Usage } from '@/domain/assistant/quota';
 import type { BusinessRecords } from '@/domain/records';
 
@@ -15,7 +17,7 @@ export interface AiAccess {
   requireQuota(kind: QuotaKind): void;
 }
 
-export function createAiAccess({ recordStore, syncStore }: CoreStores): AiAccess {
+export function createAiAccess({ api, recordStore, syncStore }: CoreStores): AiAccess {
   const usageStore = createStore(() => ({ usage: syncStore.getState().usage }));
   syncStore.subscribe(({ usage }, previous) => {
     if (usage !== previous.usage) usageStore.setState({ usage });
@@ -30,6 +32,13 @@ export function createAiAccess({ recordStore, syncStore }: CoreStores): AiAccess
       const { records } = recordStore.getState();
       if (!records?.aiConsent?.granted)
         throw new ApiError('consent_required', null, 'aiConsent is not granted');
+
+      const { name } = await fetchAiProvider(api);
+      if (name !== null && name !== records.aiConsent.providerName) {
+        // The withdrawal brings the consent sheet back, with the new name.
+        await recordStore.getState().save([WITHDRAW_CONSENT]);
+        throw new ApiError('consent_required', null, `aiConsent does not name the provider "${name}"`);
+      }
       return records;
     },
 
