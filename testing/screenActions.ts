@@ -18,6 +18,6 @@ export async function fill(label: string | RegExp, text: string): Promise<void> 
 
 /** Flips the last switch with this label. */
 export async function toggle(label: string | RegExp): Promise<void> {
-  const control = (await screen.findAllByRole('switch', { name: label })).at(-1);
-  await act(async () => void fireEvent(control, 'valueChange', !control.props.value));
+  const control = (await screen.findAllByLabelText(label)).at(-1);
+  await act(async () => void fireEvent(control, 'valueChange', !(control.props.value ?? control.props.on)));
 }
