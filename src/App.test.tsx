@@ -19,7 +19,9 @@ async function completeOnboarding() {
 
 describe('onboarding', () => {
   it("opens in the device's language", async () => {
-    await renderApp({ services: { ...createTestServices(), deviceLocale: { languageCode: 'ar', regionCode: 'SA' } } });
+    await renderApp({
+      services: { ...createTestServices(), deviceLocale: { languageCode: 'ar', regionCode: 'SA' } },
+    });
 
     expect(screen.getByText('ابدأ الآن')).toBeOnTheScreen();
   });

@@ -18,9 +18,8 @@ import { installPreviewStyles } from './previewStyles';
 
 /** On a phone, pressing a button leaves the focused input focused. */
 function keepInputFocus(event: MouseEvent): void {
-  if (!(event.target instanceof HTMLInputElement || event.target instanceof HTMLTextAreaElement)) {
-    event.preventDefault();
-  }
+  const isTextInput = (event.target as Element).matches('textarea, input:not([type=checkbox])');
+  if (!isTextInput) event.preventDefault();
 }
 
 /**

@@ -48,10 +48,6 @@ export function convertPerOrderToPerUnit(amountPerOrder: Decimal, itemsPerOrder:
   return divide(amountPerOrder, itemsPerOrder);
 }
 
-export function convertPerUnitToPerOrder(amountPerUnit: Decimal, itemsPerOrder: Decimal): Big {
-  return toBig(amountPerUnit).times(itemsPerOrder);
-}
-
 /** A raised price is rounded up to the price step. At 0% the price is copied as it is. */
 export function increasePrice(price: Decimal, increasePct: Decimal, currency: Currency): Big {
   if (isZero(toBig(increasePct))) return toBig(price);

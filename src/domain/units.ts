@@ -79,8 +79,3 @@ export function convertToPackBaseUnit(
   const targetGrams = getGramsPerUnit(material, packBaseUnit);
   return sourceGrams && targetGrams ? divide(multiply(quantity, sourceGrams), targetGrams) : null;
 }
-
-/** The units in which a component can use the material without a mismatch. */
-export function listCompatibleUnits(material: ConversionFactors): PackUnit[] {
-  return PACK_UNITS.filter((unit) => convertToPackBaseUnit(ONE, getBaseUnit(unit), material) !== null);
-}

@@ -86,7 +86,7 @@ export const FONT_FAMILIES = {
 };
 
 /**
- * Line heights leave room for Arabic ascenders and descenders. `maxScale` bounds the system text size:
+ * Line heights are about 1.5, the font's own. `maxScale` bounds the system text size:
  * running text doubles, while text that is already large or sits in a fixed grid grows less.
  */
 export const TYPE_SCALE = {

@@ -11,5 +11,7 @@ it('takes an icon from an Arabic name in any spelling', () => {
 });
 
 it('falls back to the default for an icon name that this version does not know', () => {
-  expect(getItemIcon(buildItem({ name: 'Special', iconName: 'from-a-later-version' }), 'home')).toBe('tag-outline');
+  expect(getItemIcon(buildItem({ name: 'Special', iconName: 'from-a-later-version' }), 'home')).toBe(
+    'tag-outline',
+  );
 });

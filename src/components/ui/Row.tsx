@@ -126,7 +126,14 @@ export function SwitchRow({ value, onChange, className, ...content }: SwitchRowP
   const { colors } = useTheme();
   return (
     <View className={mergeClasses(ROW_CLASSES, className)}>
-      <RowContent {...content} />
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onChange(!value)}
+        className="flex-1 flex-row items-center gap-3"
+      >
+        <RowContent {...content} />
+      </Pressable>
       <Switch
         accessibilityLabel={content.title}
         value={value}

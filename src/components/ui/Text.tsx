@@ -32,6 +32,9 @@ const COLOR_CLASSES = {
 // On a native Text, left and right follow the layout direction.
 const ALIGN_CLASSES = { start: 'text-left', center: 'text-center', end: 'text-right' };
 
+// The dots of a final ya hang below the line, where text with a line limit is clipped.
+const DESCENDER_ROOM = { paddingBottom: 4, marginBottom: -4 };
+
 export type TextColor = keyof typeof COLOR_CLASSES;
 type TextWeight = keyof typeof WEIGHT_CLASSES;
 
@@ -58,6 +61,7 @@ export function Text({
   ...props
 }: TextProps) {
   const writingDirection = useDirection();
+  const isClippedArabic = writingDirection === 'rtl' && props.numberOfLines !== undefined;
   const { size, leading } = VARIANT_CLASSES[variant];
   // With a fixed line height, iOS can shrink text that is set to fit all the way down to 4 pt.
   const sizeClasses = props.adjustsFontSizeToFit ? size : `${size} ${leading}`;
@@ -65,7 +69,7 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={TYPE_SCALE[variant].maxScale}
       className={`${sizeClasses} ${WEIGHT_CLASSES[weight]} ${COLOR_CLASSES[color]} ${ALIGN_CLASSES[align]} ${className}`}
-      style={[{ writingDirection }, style]}
+      style={[{ writingDirection }, isClippedArabic && DESCENDER_ROOM, style]}
       {...props}
     />
   );

@@ -60,10 +60,6 @@ function listItemsWhere(costing: Costing, isIncluded: (summary: ItemSummary) => 
   return sortItemSummaries(costing.listItemSummaries().filter(isIncluded), 'name');
 }
 
-export function listLossItems(costing: Costing): ItemSummary[] {
-  return listItemsWhere(costing, (summary) => summary.isLossMaking);
-}
-
 export function listIncompleteItems(costing: Costing): ItemSummary[] {
   return listItemsWhere(costing, (summary) => summary.isIncomplete);
 }

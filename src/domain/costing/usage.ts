@@ -23,10 +23,6 @@ function listItems(costing: Costing, itemIds: Iterable<string>): Item[] {
   return sortByName(items, (item) => item.name);
 }
 
-export function countDirectUsers(costing: Costing, reference: Reference): number {
-  return new Set(costing.itemCosts.graph.listDirectUserIds(reference)).size;
-}
-
 export function listUsers(costing: Costing, reference: Reference): Users {
   const { graph } = costing.itemCosts;
   const directIds = new Set(graph.listDirectUserIds(reference));

@@ -9,7 +9,6 @@ import type { MonthSnapshot } from './basisMonth';
 
 export type SnapshotChannel = MonthSnapshot['channels'][number];
 export type SnapshotItem = MonthSnapshot['items'][number];
-export type SnapshotMaterial = MonthSnapshot['materials'][number];
 
 export type MonthChannel = Omit<SnapshotChannel, 'income'>;
 
