@@ -1,13 +1,14 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { View } from 'react-native';
 
 import { useDirection } from '@/i18n/LocaleProvider';
+import { IconSet } from '@/theme/fonts';
 import { useTheme } from '@/theme/ThemeProvider';
 import type { ColorName } from '@/theme/tokens';
 
 import { TINT_CLASSES, type Tone } from './tones';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+/** To use another of the Material Community Icons, write its name and run `npm run icons`. */
+export type IconName = keyof typeof IconSet.glyphMap;
 
 const DIRECTIONAL_ICON = /^(arrow-(left|right)|chevron-(left|right)|send|undo|logout|login|open-in-new)/;
 const MIRRORED_STYLE = { transform: [{ scaleX: -1 }] };
@@ -23,7 +24,7 @@ export function Icon({ name, size = 22, color = 'text' }: IconProps) {
   const { colors } = useTheme();
   const isMirrored = useDirection() === 'rtl' && DIRECTIONAL_ICON.test(name);
   return (
-    <MaterialCommunityIcons
+    <IconSet
       aria-hidden
       name={name}
       size={size}
