@@ -150,7 +150,7 @@ export const account = {
     saleLine: 'Sales',
     purchaseLine: 'Purchase',
     aiConsent: 'AI consent',
-    suggestionDismissal: 'Dismissed suggestion',
+    suggestionDismissal: 'Hidden idea',
     unknown: 'Entry from a newer version',
   },
   fields: {
@@ -187,7 +187,7 @@ export const account = {
     vatIncludedInPrice: 'Prices include VAT',
     archived: 'Archived',
     isOffered: 'Sold here',
-    isExcludedFromBasis: 'Left out of expected sales',
+    isExcludedFromBasis: 'Partial or unusual month',
     granted: 'Allowed',
   },
   values: {

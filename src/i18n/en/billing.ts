@@ -75,7 +75,7 @@ export const billing = {
     unlimited_service: 'Unlimited services and categories',
     months: 'All your months, and the profit trend',
     planning: 'Break-even and price-rise simulation',
-    decisions: 'Every suggestion and offer, the price radar and the buying list',
+    decisions: 'Every idea and offer, the price radar and the buying list',
     ai: '{{aiLimit}} questions and {{aiLimit}} photo readings a day',
   },
   plans: {
