@@ -142,7 +142,7 @@ export const account = {
   conflicts: {
     title: 'تعديلات استُبدلت',
     message: 'عُدّل الشيء نفسه من جهازين، فاعتمدنا التعديل الأحدث.',
-    editedAt: '{{typeName}} · {{date}}، {{time}}',
+    editedAt: '{{typeName}}، {{date}}، {{time}}',
     replaced: 'المستبدَل',
     current: 'الحالي',
     deleted: 'محذوف',

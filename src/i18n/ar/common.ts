@@ -24,6 +24,8 @@ export const common = {
   clearSearch: 'مسح البحث',
   noMatches: 'لا نتائج لـ «{{query}}»',
   listSeparator: '، ',
+  // A middle dot looks like an Arabic-Indic zero.
+  detailSeparator: '، ',
   andMore_zero: '{{names}}',
   andMore_one: '{{names}} وواحد غيرها',
   andMore_two: '{{names}} واثنان غيرها',
@@ -60,7 +62,7 @@ export const common = {
   },
   units: { g: 'غ', kg: 'كغ', ml: 'مل', L: 'لتر', piece: 'قطعة' },
   pieceCount_zero: '{{amount}} قطعة',
-  pieceCount_one: '{{amount}} قطعة',
+  pieceCount_one: 'قطعة واحدة',
   pieceCount_two: '{{amount}} قطعة',
   pieceCount_few: '{{amount}} قطع',
   pieceCount_many: '{{amount}} قطعة',
@@ -91,6 +93,6 @@ export const common = {
     misplacedOperator: 'ضع رقمًا قبل كل علامة وبعدها.',
     invalidCharacter: 'لا يصح أن يحتوي الرقم على «{{character}}».',
     negative: 'أدخل الرقم دون علامة السالب.',
-    divisionByZero: 'لا تمكن القسمة على صفر.',
+    divisionByZero: 'القسمة على صفر غير ممكنة.',
   },
 };

@@ -84,8 +84,8 @@ export const shell = {
   },
   settings: {
     title: 'الإعدادات',
-    businessSummary: '{{country}} · {{currency}} · ضريبة {{rate}}',
-    businessSummaryWithoutVat: '{{country}} · {{currency}} · بلا ضريبة',
+    businessSummary: '{{country}}، {{currency}}، ضريبة {{rate}}',
+    businessSummaryWithoutVat: '{{country}}، {{currency}}، بلا ضريبة',
     display: 'اللغة والمظهر',
     language: 'اللغة',
     digits: 'الأرقام',
@@ -124,6 +124,7 @@ export const shell = {
     mayBeLower_service_few: 'قد يقل الربح: {{count}} خدمات تكلفتها ناقصة',
     mayBeLower_service_many: 'قد يقل الربح: {{count}} خدمة تكلفتها ناقصة',
     mayBeLower_service_other: 'قد يقل الربح: {{count}} خدمة تكلفتها ناقصة',
+    noneFlagged: 'لا يوجد',
     lossCount: 'تُباع بخسارة',
     incompleteCount: 'تكلفة ناقصة',
     withoutSales_zero: 'لا أصناف بلا مبيعات متوقعة',
@@ -147,7 +148,7 @@ export const shell = {
     withoutSalesHint: 'خارج حساب الشهر حتى الآن',
     checklist: {
       title: 'اعرف صافي هذا الشهر',
-      progress: 'أنجزت {{done}} من {{total}} خطوات',
+      progress: 'الخطوات المنجزة: {{done}} من {{total}}',
       isDone: 'تم',
       material: 'أضف مكوّنًا',
       material_home: 'أضف مادة',

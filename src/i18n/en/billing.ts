@@ -20,9 +20,9 @@ export const billing = {
     addChannels: {
       title: 'Compare every place you sell',
       title_service: 'Price every size and level',
-      message: 'The free plan holds two channels. With Pro, each one gets its own prices and profit.',
+      message: 'The free plan holds two channels. With Pro, add any number, each with its own prices.',
       message_service:
-        'The free plan holds two categories. With Pro, each one gets its own prices and profit.',
+        'The free plan holds two categories. With Pro, add any number, each with its own prices.',
     },
     month: {
       title: 'Open any month',

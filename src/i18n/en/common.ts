@@ -24,6 +24,7 @@ export const common = {
   clearSearch: 'Clear the search',
   noMatches: 'Nothing matches “{{query}}”',
   listSeparator: ', ',
+  detailSeparator: ' · ',
   andMore_one: '{{names}} and {{count}} more',
   andMore_other: '{{names}} and {{count}} more',
   notSaved: '{{text}} was not saved. {{reason}}',

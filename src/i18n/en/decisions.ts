@@ -85,7 +85,7 @@ export const decisions = {
     itemFigures: '{{units}} sold · {{amount}} each',
     itemFigures_service: '{{units}} done · {{amount}} each',
     sortBy: 'Sort by',
-    sort: { monthlyProfit: 'Monthly', units: 'Most sold', profit: 'Each', name: 'Name' },
+    sort: { monthlyProfit: 'Profit', units: 'Units', units_service: 'Jobs', profit: 'Per unit', profit_service: 'Per job', name: 'Name' },
     keep: { name: 'Keep', advice: 'Popular and profitable. Hold the quality and never run out.' },
     promote: { name: 'Promote', advice: 'Profitable, but few buy. Show them first or add them to an offer.' },
     reprice: { name: 'Reprice', advice: 'Popular, but each leaves little. Raise the price or cut the cost.' },

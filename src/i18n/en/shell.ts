@@ -115,6 +115,7 @@ export const shell = {
     mayBeLower_home_other: 'May be lower: {{count}} products have an incomplete cost',
     mayBeLower_service_one: 'May be lower: {{count}} service has an incomplete cost',
     mayBeLower_service_other: 'May be lower: {{count}} services have an incomplete cost',
+    noneFlagged: 'None',
     lossCount: 'Sell at a loss',
     incompleteCount: 'Incomplete cost',
     withoutSales_one: '{{count}} item has no expected sales',
@@ -125,7 +126,7 @@ export const shell = {
     withoutSales_service_other: '{{count}} services have no expected sales',
     withoutSalesHint: 'Not counted in the month yet',
     checklist: {
-      title: 'See what this month will net',
+      title: 'See this month’s net',
       progress: '{{done}} of {{total}} steps done',
       isDone: 'Done',
       material: 'Add an ingredient',

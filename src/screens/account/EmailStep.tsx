@@ -46,6 +46,7 @@ export function EmailStep({ initialEmail, isBusy, errorText, onEdit, onSubmit }:
           }}
           onSubmitEditing={submitEmail}
           style={EMAIL_STYLE}
+          autoFocus
           inputMode="email"
           autoComplete="email"
           autoCapitalize="none"

@@ -104,7 +104,7 @@ export function useRecordDescriber() {
     const typeName = t(`recordTypes.${isKnownType(type) ? type : 'unknown'}`);
     return {
       icon: isKnownType(type) ? TYPE_ICONS[type] : ('file-outline' as const),
-      title: names.length > 0 ? names.map(format.isolate).join(' · ') : typeName,
+      title: names.length > 0 ? format.details(names.map(format.isolate)) : typeName,
       typeName,
     };
   }

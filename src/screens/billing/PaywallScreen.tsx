@@ -10,7 +10,7 @@ import { LoadingState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { showToast } from '@/components/ui/Toast';
+import { hideToast, showToast } from '@/components/ui/Toast';
 import type { PlanId } from '@/domain/subscription';
 import { useText } from '@/i18n/LocaleProvider';
 import type { ScreenProps } from '@/navigation/routes';
@@ -51,6 +51,11 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const showOutcome = useOutcomeDialog();
   const [selectedId, setSelectedId] = useState<PlanId>('yearly');
   const [busyAction, setBusyAction] = useState<BusyAction | null>(null);
+
+  // A toast from the previous screen would cover the price above the purchase button.
+  useEffect(() => {
+    if (isFocused) hideToast();
+  }, [isFocused]);
 
   // A purchase, a restore, a sign-in or another device can each bring the paid tier.
   useEffect(() => {

@@ -51,7 +51,7 @@ export function CostingScreen({ route, navigation: tabNavigation }: TabScreenPro
               />
             )}
             <IconButton
-              icon="chart-timeline-variant"
+              icon="counter"
               accessibilityLabel={tShell('home.links.expectedSales')}
               onPress={() => navigation.navigate('ExpectedSales')}
             />

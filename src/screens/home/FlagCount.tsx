@@ -13,10 +13,12 @@ export function FlagCount({ flag, count }: { flag: 'loss' | 'incomplete'; count:
   const format = useFormat();
   const navigation = useAppNavigation();
   const label = t(`home.${flag}Count`);
+  // An Arabic-Indic zero alone is only a dot.
+  const countText = count > 0 ? format.number(count) : t('home.noneFlagged');
   return (
     <Pressable
       role="button"
-      accessibilityLabel={`${label}: ${format.number(count)}`}
+      accessibilityLabel={`${label}: ${countText}`}
       onPress={() => navigation.navigate('FlaggedItems', { flag })}
       className="grow flex-row items-center gap-2.5 rounded-card bg-card p-3 active:opacity-60"
     >
@@ -26,7 +28,7 @@ export function FlagCount({ flag, count }: { flag: 'loss' | 'incomplete'; count:
         size={36}
       />
       <View className="shrink">
-        <Text variant="heading">{format.number(count)}</Text>
+        <Text variant="heading">{countText}</Text>
         <Text variant="footnote" color="secondary">
           {label}
         </Text>

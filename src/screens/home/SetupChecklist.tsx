@@ -16,14 +16,18 @@ interface SetupChecklistProps {
 export function SetupChecklist({ records, hasExpectedSales }: SetupChecklistProps) {
   const t = useText('shell');
   const navigation = useAppNavigation();
+  const hasItemForSale = [...records.items.values()].some(
+    (item) => item.kind !== 'recipe' || item.basePrice !== null,
+  );
   const steps = [
     {
       name: 'material',
       icon: 'package-variant-closed',
       route: 'MaterialEditor',
-      isDone: records.materials.size > 0,
+      // A service business can sell without any supplies.
+      isDone: records.materials.size > 0 || hasExpectedSales,
     },
-    { name: 'item', icon: 'tag-outline', route: 'ItemEditor', isDone: records.items.size > 0 },
+    { name: 'item', icon: 'tag-outline', route: 'ItemEditor', isDone: hasItemForSale },
     {
       name: 'fixedCost',
       icon: 'calendar-sync-outline',

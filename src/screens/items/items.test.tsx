@@ -264,6 +264,24 @@ describe('item detail', () => {
     expect(await screen.findByText('cost 0.500')).toBeOnTheScreen();
   });
 
+  it('archives an item', async () => {
+    await openItem('bread');
+    await press('More actions');
+
+    await press(/^Archive/);
+
+    expect(await screen.findByText('This is archived, so it is not counted in the month.')).toBeOnTheScreen();
+  });
+
+  it('restores an archived item', async () => {
+    await openItem('bread', { items: [buildItem({ archived: true })] });
+
+    await press('Restore');
+
+    expect(await screen.findByText('bread restored')).toBeOnTheScreen();
+    expect(screen.queryByText(/This is archived/, { includeHiddenElements: true })).toBeNull();
+  });
+
   it('leaves an item archived when the free tier is full', async () => {
     const activeItems = Array.from({ length: 10 }, (_, index) => buildItem({ id: `item ${index}` }));
     await openItem('bread', { items: [buildItem({ archived: true }), ...activeItems] });

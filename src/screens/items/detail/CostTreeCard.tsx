@@ -52,7 +52,7 @@ export function CostTreeCard({ cost, usageFactor }: CostTreeCardProps) {
           {t('tree.title')}
         </Text>
         <Text variant="caption" color="secondary">
-          {notes.filter(Boolean).join(' · ')}
+          {format.details(notes)}
         </Text>
       </View>
       <View>

@@ -157,7 +157,7 @@ function PlanningLinks({ cell }: { cell: Cell }) {
   return (
     <RowGroup>
       <Row
-        icon="chart-timeline-variant"
+        icon="counter"
         title={tShell('home.links.expectedSales')}
         subtitle={t(`detail.units.${cell.unitsSource}`, { units, month })}
         hasChevron

@@ -47,7 +47,7 @@ export function BatchCard({ form }: { form: ItemForm }) {
     <CollapsibleCard
       icon="scale"
       title={t(hasYield ? 'batch.title' : 'batch.wasteTitle')}
-      summary={summaryParts.filter(Boolean).join(' · ')}
+      summary={format.details(summaryParts)}
       isNeeded={kind === 'recipe' || errors.batch !== undefined || errors.waste !== undefined}
     >
       {hasYield && (

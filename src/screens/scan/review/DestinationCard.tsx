@@ -36,7 +36,7 @@ export function DestinationCard({ draft, onChange }: DestinationProps) {
       <Row
         icon={DOC_TYPE_ICONS[docType]}
         title={invoice?.supplierName || t(`docTypes.${docType}.name`)}
-        subtitle={details.length > 0 ? details.join(' · ') : undefined}
+        subtitle={details.length > 0 ? format.details(details) : undefined}
         trailing={
           docType === 'menu' ? undefined : (
             <Button
