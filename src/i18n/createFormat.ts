@@ -95,7 +95,8 @@ export function createFormat({ t, direction, digitStyle, currency, country }: Fo
       return count > 0 ? t('andMore', { names: listedNames, count }) : listedNames;
     },
     /** `25% commission · 0.120 packaging`. Empty parts are omitted. */
-    details: (parts: readonly (string | false | null | undefined)[]): string => parts.filter(Boolean).join(t('detailSeparator')),
+    details: (parts: readonly (string | false | null | undefined)[]): string =>
+      parts.filter(Boolean).join(t('detailSeparator')),
     /** For a name that is joined to other text without `t`. */
     isolate: (text: string): string => isolateText(text, direction),
   };

@@ -79,13 +79,20 @@ export const decisions = {
     unitsAxis_service: 'الخدمات المنجزة',
     thresholds:
       'يبدأ الطلب العالي من {{units}} شهريًا، والربح العالي من {{amount}} للوحدة. النقاط موزعة بحسب الترتيب.',
-    thresholds_service: 'يبدأ الطلب العالي من {{units}} شهريًا، والربح العالي من {{amount}} للخدمة. النقاط موزعة بحسب الترتيب.',
+    thresholds_service:
+      'يبدأ الطلب العالي من {{units}} شهريًا، والربح العالي من {{amount}} للخدمة. النقاط موزعة بحسب الترتيب.',
     groupTitle: '{{group}} ({{total}})',
     chartDescription: '{{title}} {{names}}',
     itemFigures: 'العدد {{units}}، {{amount}} للوحدة',
     itemFigures_service: 'العدد {{units}}، {{amount}} للخدمة',
     sortBy: 'الترتيب',
-    sort: { monthlyProfit: 'ربح الشهر', units: 'العدد', profit: 'ربح الوحدة', profit_service: 'ربح الخدمة', name: 'الاسم' },
+    sort: {
+      monthlyProfit: 'ربح الشهر',
+      units: 'العدد',
+      profit: 'ربح الوحدة',
+      profit_service: 'ربح الخدمة',
+      name: 'الاسم',
+    },
     keep: { name: 'حافظ عليها', advice: 'مطلوبة ومربحة. حافظ على جودتها وتوفّرها.' },
     promote: { name: 'روّج لها', advice: 'مربحة وطلبها قليل. أبرزها لزبائنك أو أدخلها في عرض.' },
     reprice: { name: 'أعد تسعيرها', advice: 'مطلوبة وربحها قليل. ارفع سعرها أو خفّض تكلفتها.' },

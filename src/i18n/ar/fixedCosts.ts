@@ -15,12 +15,12 @@ export const fixedCosts = {
     yearly: '{{amount}} كل سنة',
     biennial: '{{amount}} كل سنتين',
   },
-  vat: { title: 'شامل الضريبة', hint: 'نخصم ضريبة {{rate}} لأنك تستردها.' },
+  vat: { title: 'شامل الضريبة', hint: 'نطرح ضريبة {{rate}} لأنك تستردها.' },
   editor: {
     newTitle: 'تكلفة ثابتة جديدة',
     editTitle: 'تعديل التكلفة الثابتة',
-    namePlaceholder: 'الإيجار، الرواتب…',
-    namePlaceholder_home: 'الرخصة، الإنترنت…',
+    namePlaceholder: 'مثل: الإيجار',
+    namePlaceholder_home: 'مثل: الرخصة',
     amount: 'المبلغ',
     period: 'متى تدفعه',
     monthlyAmount: 'نصيب الشهر الواحد',
@@ -35,8 +35,8 @@ export const fixedCosts = {
     usefulLife: 'كم سنة ستخدمك',
     resaleValue: 'بكم ستبيعها بعد ذلك',
     monthlyPay: 'مجموع الرواتب الشهرية لمن يستحقها',
-    accrualRate: 'ما تجنّبه كل شهر',
-    accrualRateHint: 'تقدير لسنوات الخدمة الأولى في بلدك. راجع عقود موظفيك.',
+    accrualRate: 'النسبة التي تخصصها كل شهر',
+    accrualRateHint: 'تقدير لسنوات الخدمة الأولى في دولتك. راجع عقود موظفيك.',
   },
   guide: {
     title: 'تكاليف كثيرًا ما تُنسى',
@@ -45,7 +45,7 @@ export const fixedCosts = {
     added: 'مضافة',
   },
   templates: {
-    ownerPay: { name: 'راتب صاحب العمل', hint: 'ما كنت ستدفعه لغيرك ليقوم بعملك.' },
+    ownerPay: { name: 'راتب صاحب المشروع', hint: 'ما كنت ستدفعه لغيرك ليقوم بعملك.' },
     depreciation: {
       name: 'إهلاك المعدات',
       hint: 'الآلات والثلاجات والديكور تفقد من قيمتها كل شهر.',

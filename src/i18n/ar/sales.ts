@@ -13,6 +13,7 @@ export const sales = {
   perDay: 'العدد في اليوم',
   autoSave: 'يُحفظ تلقائيًا',
   unitsPerMonth: '{{units}} في الشهر',
+  estimatePerMonth: 'تقديرك: {{units}} في الشهر',
   cellLabel: '{{item}}، {{channel}}',
   expectedNet: 'الصافي المتوقع شهريًا',
   expectedNetAtMost: 'أقصى صافٍ متوقع شهريًا',

@@ -19,8 +19,8 @@ export const fixedCosts = {
   editor: {
     newTitle: 'New fixed cost',
     editTitle: 'Edit fixed cost',
-    namePlaceholder: 'Rent, salaries…',
-    namePlaceholder_home: 'Licence, internet…',
+    namePlaceholder: 'Such as rent',
+    namePlaceholder_home: 'Such as licence',
     amount: 'Amount',
     period: 'How often you pay it',
     monthlyAmount: 'Counts each month as',

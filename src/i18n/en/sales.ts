@@ -9,6 +9,7 @@ export const sales = {
   perDay_service: 'Jobs a day',
   autoSave: 'Saved as you go',
   unitsPerMonth: '{{units}} a month',
+  estimatePerMonth: 'Estimate: {{units}} a month',
   cellLabel: '{{item}}, {{channel}}',
   expectedNet: 'Expected net a month',
   expectedNetAtMost: 'Expected net a month, at most',

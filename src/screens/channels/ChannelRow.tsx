@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { CHANNEL_ICONS } from '@/components/business/channelIcons';
 import { MoneyText } from '@/components/business/MoneyText';
+import { useIsLargeText } from '@/components/ui/accessibility';
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
 import { SwipeRow } from '@/components/ui/SwipeRow';
@@ -26,6 +27,7 @@ export function ChannelRow({ summary, isProfitUpperBound }: ChannelRowProps) {
   const format = useFormat();
   const navigation = useAppNavigation();
   const deleteChannel = useDeleteChannel();
+  const isLargeText = useIsLargeText();
   const { channel, lossCellCount, expectedUnits, monthlyProfit } = summary;
 
   const terms = [
@@ -38,21 +40,24 @@ export function ChannelRow({ summary, isProfitUpperBound }: ChannelRowProps) {
       t('list.packaging', { amount: format.money(channel.packagingCost) }),
   ].filter(Boolean);
 
-  const subtitle = (
-    <View className="gap-1">
-      <Text variant="caption" color="secondary">
-        {terms.length > 0 ? terms.join(' · ') : t('list.noFees')}
-      </Text>
-      {lossCellCount > 0 && <Badge tone="loss" label={t('list.lossCount', { count: lossCellCount })} />}
-    </View>
-  );
+  const hasSales = !isZero(expectedUnits);
+  const hasTrailingProfit = hasSales && !isLargeText;
   const profit = (
     <>
       <MoneyText amount={monthlyProfit} isSigned color={isProfitUpperBound ? 'warning' : undefined} />
-      <Text variant="caption" color="secondary" align="end">
+      <Text variant="caption" color="secondary" align={isLargeText ? 'start' : 'end'}>
         {isProfitUpperBound ? t('list.mayBeLower') : t('list.units', { units: format.number(expectedUnits) })}
       </Text>
     </>
+  );
+  const subtitle = (
+    <View className="gap-1">
+      <Text variant="caption" color="secondary">
+        {terms.length > 0 ? format.details(terms) : t('list.noFees')}
+      </Text>
+      {hasSales && isLargeText && profit}
+      {lossCellCount > 0 && <Badge tone="loss" label={t('list.lossCount', { count: lossCellCount })} />}
+    </View>
   );
 
   return (
@@ -70,8 +75,8 @@ export function ChannelRow({ summary, isProfitUpperBound }: ChannelRowProps) {
         icon={CHANNEL_ICONS[channel.kind]}
         title={channel.name}
         subtitle={subtitle}
-        trailing={isZero(expectedUnits) ? undefined : profit}
-        hasChevron={isZero(expectedUnits)}
+        trailing={hasTrailingProfit ? profit : undefined}
+        hasChevron={!hasTrailingProfit}
         onPress={() => navigation.navigate('ChannelEditor', { channelId: channel.id })}
       />
     </SwipeRow>

@@ -189,7 +189,7 @@ describe('demand and profit', () => {
   it('sorts each group by the chosen figure', async () => {
     await openDecisions({ caseName: 'cafe' }, 'Demand');
 
-    await press('Most sold');
+    await press('Units');
 
     // Cheesecake earns more a month, so the default order has it first.
     expect(getRowTop(screen.getByText(/^260 sold/))).toBeLessThan(getRowTop(screen.getByText(/^210 sold/)));

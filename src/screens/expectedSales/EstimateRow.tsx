@@ -73,16 +73,17 @@ export function EstimateRow({ summary, mode, split: { shares, openDayCount } }: 
 
   function describeTotal(): string | undefined {
     if (!monthlyTotal) return undefined;
-    if (mode !== 'month') return t('unitsPerMonth', { units: format.number(monthlyTotal) });
+    const units = format.number(monthlyTotal);
+    // With a basis month, the projection can use another total than the estimate.
+    if (mode !== 'month') return t(basisMonth ? 'estimatePerMonth' : 'unitsPerMonth', { units });
     if (records.channels.size === 1) return undefined;
-    return cells
-      .map(({ id, channel }) =>
-        t('split.share', {
-          name: channel.name,
-          share: format.number(records.salesEstimates.get(id)?.unitCount ?? 0),
-        }),
-      )
-      .join(' · ');
+    const channelTotals = cells.map(({ id, channel }) =>
+      t('split.share', {
+        name: channel.name,
+        share: format.number(records.salesEstimates.get(id)?.unitCount ?? 0),
+      }),
+    );
+    return format.details(channelTotals);
   }
 
   return (

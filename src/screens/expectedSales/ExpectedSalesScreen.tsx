@@ -57,12 +57,12 @@ export function ExpectedSalesScreen() {
     );
   }
 
-  const splitText = [
+  const splitText = format.details([
     ...(mode === 'day' ? [t('split.openDaysValue', { days: format.number(split.openDayCount) })] : []),
     ...(hasManyChannels ? costing.channels : []).map(({ id, name }) =>
       t('split.share', { name, share: format.percent(split.shares[id] ?? 0) }),
     ),
-  ].join(' · ');
+  ]);
 
   const listHeader = (
     <View className="gap-3 pb-2">

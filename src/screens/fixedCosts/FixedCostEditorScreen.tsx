@@ -32,7 +32,7 @@ import { useRecords } from '@/stores/useRecords';
 import { DepreciationCalculator, EndOfServiceCalculator } from './CostCalculators';
 import { createFixedCostUpdateChanges } from './fixedCostChanges';
 import { ForgottenCostsGuide } from './ForgottenCostsGuide';
-import { CALCULATORS, findCalculator, TEMPLATES, type TemplateKey } from './templates';
+import { findCalculator, listCalculators, TEMPLATES, type TemplateKey } from './templates';
 import { useDeleteFixedCost } from './useDeleteFixedCost';
 
 const fixedCostSchema = z.object({
@@ -120,7 +120,10 @@ export function FixedCostEditorScreen({ navigation, route }: ScreenProps<'FixedC
       <Field label={t('calculator.title')}>
         <Chips
           accessibilityLabel={t('calculator.title')}
-          options={CALCULATORS.map((value) => ({ value, label: t(`calculator.${value}`) }))}
+          options={listCalculators(business.type).map((value) => ({
+            value,
+            label: t(`calculator.${value}`),
+          }))}
           value={calculator}
           onChange={(value) => setCalculator(value === calculator ? null : value)}
         />

@@ -2,7 +2,7 @@ import type { IconName } from '@/components/ui/Icon';
 import type { FixedCostPeriod } from '@/domain/fixedCosts';
 import type { BusinessType } from '@/domain/records';
 
-export const CALCULATORS = ['depreciation', 'endOfService'] as const;
+const CALCULATORS = ['depreciation', 'endOfService'] as const;
 export type Calculator = (typeof CALCULATORS)[number];
 
 export const TEMPLATES = {
@@ -28,6 +28,12 @@ export const TEMPLATE_KEYS_BY_BUSINESS_TYPE: Record<BusinessType, readonly Templ
   service: ALL_TEMPLATE_KEYS,
   home: ['ownerPay', 'depreciation', 'utilities', 'licences', 'marketing', 'maintenance', 'subscriptions'],
 };
+
+export function listCalculators(businessType: BusinessType): Calculator[] {
+  return CALCULATORS.filter((calculator) =>
+    TEMPLATE_KEYS_BY_BUSINESS_TYPE[businessType].includes(calculator),
+  );
+}
 
 export function findCalculator(templateKey: TemplateKey | undefined): Calculator | null {
   return CALCULATORS.find((calculator) => calculator === templateKey) ?? null;

@@ -1,5 +1,6 @@
 import { Pressable, View } from 'react-native';
 
+import { useIsLargeText } from '@/components/ui/accessibility';
 import { Divider } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { Costing } from '@/domain/costing';
@@ -56,6 +57,7 @@ interface MatrixRowProps {
 
 export function MatrixRow({ item, costing, channels, metric, isLast, onCellPress }: MatrixRowProps) {
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   return (
     <View className={`bg-card px-3 ${isLast ? 'rounded-b-card' : ''}`}>
       <View className="flex-row gap-1.5 py-2">
@@ -65,7 +67,7 @@ export function MatrixRow({ item, costing, channels, metric, isLast, onCellPress
           className="min-h-11 justify-center active:opacity-60"
           style={NAME_COLUMN_STYLE}
         >
-          <Text variant="control" weight="semibold" numberOfLines={3}>
+          <Text variant={isLargeText ? 'compact' : 'control'} weight="semibold" numberOfLines={3}>
             {item.name}
           </Text>
         </Pressable>
