@@ -1,4 +1,5 @@
 import type { AppDriver } from '../support/appDriver';
+import { createEmptyBusiness } from '../support/onboardingActions';
 import { test } from '../support/test';
 import { captureScreen } from './capture';
 
@@ -90,12 +91,7 @@ test('the matrix of 1,000 items in 6 channels', async ({ app }) => {
 
 test('the empty states of a new business', async ({ app }) => {
   await app.open({ now: NOW });
-  await app.press(app.t('shell:onboarding.start'));
-  await app.fill(app.t('shell:business.name'), 'Dallah');
-  await app.press(app.t('shell:businessTypes.food'));
-  await app.press(app.t('continue'));
-  await app.press(app.t('shell:countries.KW'));
-  await app.press(app.t('shell:onboarding.finish'));
+  await createEmptyBusiness(app);
   await openSection(app, app.t('items:tab.fixed'));
   await captureScreen(app, '19-no-fixed-costs');
   await openSection(app, app.t('terms.channels'));

@@ -1,4 +1,7 @@
+import { createTestEmail, submitSignIn } from '../support/accountActions';
 import type { AppDriver } from '../support/appDriver';
+import { openPaywall } from '../support/billingActions';
+import { createEmptyBusiness } from '../support/onboardingActions';
 import { test } from '../support/test';
 import { captureScreen } from './capture';
 
@@ -62,9 +65,34 @@ test('demand of a hundred items', async ({ app }) => {
 test('decisions of a car wash', async ({ app }) => {
   await app.open({ caseName: 'car-wash', isPro: true, now: NOW });
   await app.openTab('Decisions');
+  await app.getText(app.t('decisions:suggestions.ranking')).waitFor();
+  await captureScreen(app, '20-slow-stock');
   await captureSection(app, 'demand', '15-demand-services');
   await app.press(app.t('planning:breakEven.title'));
   await captureScreen(app, '16-break-even-services');
+});
+
+test('decisions before there is anything to decide', async ({ app }) => {
+  await app.open();
+  await createEmptyBusiness(app);
+  await openPaywall(app);
+  await app.press(app.t('billing:paywall.signIn'));
+  await submitSignIn(app, createTestEmail());
+  await app.press(app.t('billing:paywall.startTrial'));
+  const activationToast = app.getText(app.t('billing:paywall.active'));
+  await activationToast.waitFor();
+  await activationToast.waitFor({ state: 'hidden' });
+  await app.press(app.t('back'));
+  await app.openTab('Decisions');
+  await captureSection(app, 'suggestions', '21-suggestions-empty');
+  await captureSection(app, 'demand', '22-demand-empty');
+  await captureSection(app, 'radar', '23-radar-empty');
+  await captureSection(app, 'buyingList', '24-buying-list-empty');
+  await app.press(app.t('planning:breakEven.title'));
+  await captureScreen(app, '25-break-even-empty');
+  await app.press(app.t('back'));
+  await app.press(app.t('planning:simulation.shortTitle'));
+  await captureScreen(app, '26-simulation-empty');
 });
 
 test('decisions on the free tier', async ({ app }) => {

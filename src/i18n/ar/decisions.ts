@@ -83,8 +83,8 @@ export const decisions = {
       'يبدأ الطلب العالي من {{units}} شهريًا، والربح العالي من {{amount}} للخدمة. النقاط موزعة بحسب الترتيب.',
     groupTitle: '{{group}} ({{total}})',
     chartDescription: '{{title}} {{names}}',
-    itemFigures: 'العدد {{units}}، {{amount}} للوحدة',
-    itemFigures_service: 'العدد {{units}}، {{amount}} للخدمة',
+    itemFigures: 'العدد {{units}}، وربح الوحدة {{amount}}',
+    itemFigures_service: 'العدد {{units}}، وربح الخدمة {{amount}}',
     sortBy: 'الترتيب',
     sort: {
       monthlyProfit: 'ربح الشهر',

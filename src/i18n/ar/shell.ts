@@ -124,7 +124,7 @@ export const shell = {
     mayBeLower_service_few: 'قد يقل الربح: {{count}} خدمات تكلفتها ناقصة',
     mayBeLower_service_many: 'قد يقل الربح: {{count}} خدمة تكلفتها ناقصة',
     mayBeLower_service_other: 'قد يقل الربح: {{count}} خدمة تكلفتها ناقصة',
-    noneFlagged: 'لا يوجد',
+    none: { count: 'لا شيء', loss: 'يُباع بخسارة', incomplete: 'تكلفته ناقصة' },
     lossCount: 'تُباع بخسارة',
     incompleteCount: 'تكلفة ناقصة',
     withoutSales_zero: 'لا أصناف بلا مبيعات متوقعة',

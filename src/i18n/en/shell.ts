@@ -115,7 +115,7 @@ export const shell = {
     mayBeLower_home_other: 'May be lower: {{count}} products have an incomplete cost',
     mayBeLower_service_one: 'May be lower: {{count}} service has an incomplete cost',
     mayBeLower_service_other: 'May be lower: {{count}} services have an incomplete cost',
-    noneFlagged: 'None',
+    none: { count: 'None', loss: 'Sell at a loss', incomplete: 'Incomplete cost' },
     lossCount: 'Sell at a loss',
     incompleteCount: 'Incomplete cost',
     withoutSales_one: '{{count}} item has no expected sales',

@@ -12,9 +12,9 @@ export function FlagCount({ flag, count }: { flag: 'loss' | 'incomplete'; count:
   const t = useText('shell');
   const format = useFormat();
   const navigation = useAppNavigation();
-  const label = t(`home.${flag}Count`);
+  const label = t(count > 0 ? `home.${flag}Count` : `home.none.${flag}`);
   // An Arabic-Indic zero alone is only a dot.
-  const countText = count > 0 ? format.number(count) : t('home.noneFlagged');
+  const countText = count > 0 ? format.number(count) : t('home.none.count');
   return (
     <Pressable
       role="button"
