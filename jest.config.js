@@ -31,6 +31,8 @@ function createScreenProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Jest's default leaves one core idle, which doubles the run on a two-core machine.
+  maxWorkers: 2,
   projects: [
     {
       displayName: 'logic',
