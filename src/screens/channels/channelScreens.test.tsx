@@ -262,6 +262,17 @@ describe('expected sales', () => {
     expect(await screen.findByText('Real sales from December come first')).toBeOnTheScreen();
     expect(screen.getAllByText(/^Dec: \d/)).toHaveLength(17);
   });
+
+  it('labels a total as the estimate when a closed month takes precedence', async () => {
+    await renderApp({ caseName: 'cafe' });
+    await press('Expected sales');
+    await press('A month');
+
+    await fill('Karak tea', '1234');
+    await press('By channel');
+
+    expect(screen.getByText('Estimate: 1,234 a month')).toBeOnTheScreen();
+  });
 });
 
 describe('fixed costs', () => {
@@ -314,6 +325,15 @@ describe('fixed costs', () => {
     await press('Save');
 
     expect(getMonthlyTotal()).toHaveTextContent('37.800');
+  });
+
+  it('offers a home business no end-of-service calculator', async () => {
+    await openBakery('Fixed costs', { business: buildBusiness({ type: 'home' }) });
+
+    await press('Add a fixed cost');
+
+    expect(await screen.findByText('Depreciation')).toBeOnTheScreen();
+    expect(screen.queryByText('End of service')).toBeNull();
   });
 
   it('restores a deleted cost on undo', async () => {
