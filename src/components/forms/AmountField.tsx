@@ -69,7 +69,14 @@ export function AmountInput({
   const displayedText = /^[\d.×÷+]*$/.test(value) ? localizeDigits(value, digitStyle) : value;
 
   useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
-  useEffect(() => (inputRef.current ? registerInput(inputRef.current) : undefined), [registerInput]);
+  useEffect(() => {
+    const input = inputRef.current;
+    if (!input) return;
+    const unregisterInput = registerInput(input);
+    // With autoFocus, the focus event can come before the ref is set.
+    if (input.isFocused()) activateInput(input);
+    return unregisterInput;
+  }, [registerInput, activateInput]);
 
   useEffect(() => {
     if (!isActive) return;
@@ -140,7 +147,7 @@ export function AmountInput({
       />
       {suffix !== undefined && (
         <Text variant="control" color="secondary">
-          {suffix}
+          {suffix === '%' ? localizeDigits(suffix, digitStyle) : suffix}
         </Text>
       )}
     </Pressable>
