@@ -1,28 +1,23 @@
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { playSelectionHaptic } from './haptics';
 import { mergeClasses } from './mergeClasses';
 import type { OptionGroupProps } from './SegmentedControl';
 import { Text } from './Text';
 
-interface ChipsProps<Value extends string> extends OptionGroupProps<Value> {
-  /** Keeps the chips on one scrolling line; otherwise they wrap. */
-  isScrollable?: boolean;
-}
-
+/** The options wrap, so the selected one is always in view. */
 export function Chips<Value extends string>({
   options,
   value,
   onChange,
   accessibilityLabel,
-  isScrollable = false,
   className,
-}: ChipsProps<Value>) {
-  const chips = (
+}: OptionGroupProps<Value>) {
+  return (
     <View
       role="radiogroup"
       accessibilityLabel={accessibilityLabel}
-      className={mergeClasses('flex-row gap-x-2', !isScrollable && 'flex-wrap', className)}
+      className={mergeClasses('flex-row flex-wrap gap-x-2', className)}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -53,16 +48,5 @@ export function Chips<Value extends string>({
         );
       })}
     </View>
-  );
-  if (!isScrollable) return chips;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      className="shrink-0 grow-0"
-    >
-      {chips}
-    </ScrollView>
   );
 }

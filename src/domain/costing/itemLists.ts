@@ -1,6 +1,6 @@
 import type Big from 'big.js';
 
-import { compareDecimals, isZero, sumBy } from '../decimal';
+import { compareDecimals, getMaximum, isZero, sumBy, ZERO } from '../decimal';
 import type { Channel } from '../records';
 import { sortByName } from '../search';
 import { calculateAverageProfit, type Cell, compareCellNames } from './cell';
@@ -86,6 +86,11 @@ export function summarizeLosses(costing: Costing): LossSummary {
     monthlyLoss: sumBy(cells, (cell) => cell.monthlyProfit).abs(),
     channels: costing.channels.filter((channel) => cells.some((cell) => cell.channel.id === channel.id)),
   };
+}
+
+/** 0 when nothing has a price. */
+export function findHighestPrice(costing: Costing): Big {
+  return costing.listCells().reduce((highest, cell) => getMaximum(highest, cell.price), ZERO);
 }
 
 export function summarizeChannels(costing: Costing): ChannelSummary[] {

@@ -10,15 +10,20 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { MatrixCell, type MatrixMetric } from './MatrixCell';
 
-// The margins of the page and the card, and the narrowest column of names.
-const RESERVED_WIDTH = 140;
+// The margins of the page and the card.
+const RESERVED_WIDTH = 48;
 const MIN_COLUMN_WIDTH = 72;
+const CHARACTER_WIDTH = 8.5;
+const CELL_PADDING = 12;
 const MAX_FONT_SCALE = 1.3;
 const NAME_COLUMN_STYLE = { flex: 1.2 };
 
-export function countVisibleColumns(windowWidth: number, fontScale: number): number {
-  const columnWidth = MIN_COLUMN_WIDTH * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
-  return Math.max(Math.floor((windowWidth - RESERVED_WIDTH) / columnWidth), 1);
+/** `priceLength` is the character count of the highest price. A profit has a sign besides. */
+export function countVisibleColumns(windowWidth: number, fontScale: number, priceLength: number): number {
+  const amountWidth = (priceLength + 1) * CHARACTER_WIDTH + CELL_PADDING;
+  const columnWidth =
+    Math.max(MIN_COLUMN_WIDTH, amountWidth) * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  return Math.max(Math.floor((windowWidth - RESERVED_WIDTH) / columnWidth - NAME_COLUMN_STYLE.flex), 1);
 }
 
 export function MatrixHeader({ channels }: { channels: readonly Channel[] }) {

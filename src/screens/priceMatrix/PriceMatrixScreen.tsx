@@ -10,7 +10,9 @@ import { Pager, PageSwipeArea, usePage } from '@/components/ui/Pager';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { findHighestPrice } from '@/domain/costing';
 import { filterByQuery } from '@/domain/search';
+import { useFormat } from '@/i18n/FormatProvider';
 import { useText } from '@/i18n/LocaleProvider';
 import type { ScreenProps } from '@/navigation/routes';
 import { NoItemsState } from '@/screens/channels/NoItemsState';
@@ -38,7 +40,9 @@ export function PriceMatrixScreen({ navigation }: ScreenProps<'PriceMatrix'>) {
   const [query, setQuery] = useState<string | null>(null);
   const [editedCell, setEditedCell] = useState<{ itemId: string; channelId: string } | null>(null);
   const { width, fontScale } = useWindowDimensions();
-  const page = usePage(costing.channels.length, countVisibleColumns(width, fontScale));
+  const format = useFormat();
+  const priceLength = useMemo(() => format.money(findHighestPrice(costing)).length, [format, costing]);
+  const page = usePage(costing.channels.length, countVisibleColumns(width, fontScale, priceLength));
   const channels = costing.channels.slice(page.startIndex, page.endIndex);
   const matches = useMemo(() => filterByQuery(items, query ?? '', (item) => item.name), [items, query]);
   const editCell = useCallback(

@@ -94,11 +94,7 @@ function ItemDetail({ summary, channelId }: { summary: ItemSummary; channelId: s
       )}
       {channel &&
         channels.length > 1 &&
-        (fitsSegments ? (
-          <SegmentedControl {...channelOptions} />
-        ) : (
-          <Chips isScrollable {...channelOptions} />
-        ))}
+        (fitsSegments ? <SegmentedControl {...channelOptions} /> : <Chips {...channelOptions} />)}
       {cell ? <ProfitHero cell={cell} /> : <CostHero cost={cost} channel={channel} onSetPrice={editPrice} />}
       <IssueGroup summary={summary} />
       {cell && <BreakdownCard cell={cell} onEditPrice={editPrice} />}
