@@ -1,5 +1,6 @@
 import { connectDevice, expectSyncStatus } from './support/accountActions';
 import {
+  grantCamera,
   openAiFeature,
   openWithConsent,
   pickFromGallery,
@@ -71,9 +72,9 @@ test('a menu reviewed across a restart sets prices in the chosen channel', async
   expect([...items.values()].map((item) => item.name)).toContain('Iced americano');
 });
 
-test('a sales report shot with the camera fills the units of a channel', async ({ app, context }) => {
-  await context.grantPermissions(['camera']);
+test('a sales report shot with the camera fills the units of a channel', async ({ app }) => {
   const readCloudRecords = await openScan(app);
+  await grantCamera(app);
   await app.press('Sales report');
   await app.press('Take the photo');
   await app.press('Read this photo');

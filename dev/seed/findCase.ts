@@ -2,6 +2,7 @@ import type { RecordChange } from '@/domain/records';
 
 import { CASE_NAMES, CASES, createCaseChanges } from '../cases';
 import { generateBusiness, LARGE_SIZE, USUAL_SIZE } from '../generator/generateBusiness';
+import { stretchBusiness } from './stretchBusiness';
 
 // Few closed months keep the generated businesses inside a browser's storage quota.
 const GENERATED_SIZES = new Map([
@@ -15,9 +16,10 @@ export function findCase(name: string | null): RecordChange[] {
   if (name === null) return [];
   const caseName = CASE_NAMES.find((candidate) => candidate === name);
   if (caseName) return createCaseChanges(CASES[caseName]);
+  if (name === 'long-values') return createCaseChanges(stretchBusiness(CASES.cafe));
   const size = GENERATED_SIZES.get(name);
   if (size) return createCaseChanges(generateBusiness(size, 1, '2027-01-10'));
   throw new Error(
-    `Unknown case "${name}". Expected one of: ${[...CASE_NAMES, ...GENERATED_SIZES.keys()].join(', ')}.`,
+    `Unknown case "${name}". Expected one of: ${[...CASE_NAMES, 'long-values', ...GENERATED_SIZES.keys()].join(', ')}.`,
   );
 }

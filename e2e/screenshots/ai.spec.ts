@@ -4,6 +4,7 @@ import { createTestEmail, submitSignIn } from '../support/accountActions';
 import {
   consumeScans,
   discardScan,
+  grantCamera,
   openAiFeature,
   openWithConsent,
   pickFromGallery,
@@ -12,7 +13,7 @@ import {
 import { test } from '../support/test';
 import { captureScreen } from './capture';
 
-test('scan', async ({ app, page, context }) => {
+test('scan', async ({ app, page }) => {
   await openWithConsent(app, 'scan');
   await app.getText(app.t('scan:start.title')).waitFor();
   await captureScreen(app, 'scan-01-document-type');
@@ -24,7 +25,7 @@ test('scan', async ({ app, page, context }) => {
   await app.getText(app.t('assistant:failures.unreadable.title')).waitFor();
   await captureScreen(app, 'scan-03-unreadable');
 
-  await context.grantPermissions(['camera']);
+  await grantCamera(app);
   await app.press(app.t('scan:reading.retake'));
   await app.getByRole('button', app.t('scan:camera.shoot')).click({ trial: true });
   await captureScreen(app, 'scan-04-camera');
@@ -96,9 +97,13 @@ test('assistant', async ({ app, page, context }) => {
 
   await app.press(app.t('assistant:starters.profit'));
   await app.getText(app.t('assistant:disclaimer')).waitFor();
-  await page.route('**/ai/ask', (route) => route.abort());
+  const heldQuestion = new Promise<Route>((resolve) => page.route('**/ai/ask', resolve, { times: 1 }));
   await app.fill(app.t('assistant:composer.label'), app.t('assistant:starters.losses'));
   await app.press(app.t('assistant:composer.send'));
+  const question = await heldQuestion;
+  await captureScreen(app, 'assistant-3-thinking');
+  await page.route('**/ai/ask', (route) => route.abort());
+  await question.abort();
   await app.getByRole('button', app.t('retry')).waitFor();
   await captureScreen(app, 'assistant-4-chat');
   await context.setOffline(true);

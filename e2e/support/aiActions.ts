@@ -20,6 +20,14 @@ export async function openWithConsent(app: AppDriver, feature: 'scan' | 'assista
   await app.press(app.t('assistant:consent.allow'));
 }
 
+/** Allows Chromium's fake camera. It has no optics, and rejects a focus request that is pending when it stops. */
+export async function grantCamera({ page }: AppDriver): Promise<void> {
+  await page.context().grantPermissions(['camera']);
+  await page.evaluate(() => {
+    MediaStreamTrack.prototype.applyConstraints = async () => {};
+  });
+}
+
 /** Goes from the camera to the crop step, with one of the pictures of dev/standIns/drawnGallery.ts. */
 export async function pickFromGallery(app: AppDriver, picture: DocType | 'blank'): Promise<void> {
   await app.page.evaluate((name) => {

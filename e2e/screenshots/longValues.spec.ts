@@ -1,0 +1,31 @@
+import { test } from '../support/test';
+import { captureScreen } from './capture';
+
+test('very long names and amounts', async ({ app }) => {
+  await app.open({ caseName: 'long-values', isPro: true, now: '2027-01-10T09:00:00Z' });
+  await captureScreen(app, '01-home');
+  await app.press(app.t('shell:home.links.priceMatrix'));
+  await captureScreen(app, '02-matrix');
+  await app.press(app.t('back'));
+  await app.press(app.t('terms.materials'));
+  await captureScreen(app, '03-materials');
+  await app.openTab('Home');
+  await app.press(app.t('terms.channels'));
+  await captureScreen(app, '04-channels');
+  await app.openTab('Home');
+  await app.press(app.t('terms.items'));
+  await captureScreen(app, '05-items');
+  await app.press('Karak tea');
+  await captureScreen(app, '06-item');
+  await app.press(app.t('edit'));
+  await captureScreen(app, '07-item-editor');
+  await app.press(app.t('back'));
+  await app.press(app.t('back'));
+  await app.openTab('Decisions');
+  await captureScreen(app, '08-suggestions');
+  await app.openTab('Months');
+  await captureScreen(app, '09-months');
+  await app.openTab('Home');
+  await app.press(app.t('shell:home.links.breakEven'));
+  await captureScreen(app, '10-break-even');
+});
