@@ -5,6 +5,7 @@ import socket
 
 import pytest
 
+from dev.ai import PROVIDER_NAME
 from maksab.ai.openai_provider import create_ai_provider
 from maksab.ai.provider import ProviderTimeoutError
 from maksab.ai.schemas import AskRequest
@@ -27,7 +28,7 @@ INVOICE = {
 
 def build_provider(base_url):
     return create_ai_provider(
-        AiSettings(ai_base_url=base_url, ai_api_key="secret-key", ai_model="model-1", ai_provider_name="Provider")
+        AiSettings(ai_base_url=base_url, ai_api_key="secret-key", ai_model="model-1", ai_provider_name=PROVIDER_NAME)
     )
 
 
