@@ -8,6 +8,11 @@ function getMonthName(app: AppDriver, monthNumber: number): string {
   return app.t('monthNames').split(',')[monthNumber - 1];
 }
 
+/** The title holds the month's short name at a large text size, and its full name otherwise. */
+function openMonthPicker(app: AppDriver, monthNumber: number) {
+  return app.getByRole('heading', app.t('shortMonthNames').split(',')[monthNumber - 1]).click();
+}
+
 function scrollToText(app: AppDriver, text: string) {
   return app.getText(text).evaluate((element) => element.scrollIntoView());
 }
@@ -21,7 +26,7 @@ test('closed months and the entry flow', async ({ app }) => {
   await app.press(app.t('months:reopen.action'));
   await captureScreen(app, '03-reopen');
   await app.press(app.t('cancel'));
-  await app.getByRole('heading', getMonthName(app, 12)).click();
+  await openMonthPicker(app, 12);
   await app.press(getMonthName(app, 9));
   await scrollToText(app, app.t('months:result.netLoss'));
   await captureScreen(app, '04-loss');
@@ -46,7 +51,7 @@ test('closed months and the entry flow', async ({ app }) => {
   await app.press(app.t('months:review.tab'));
   await captureScreen(app, '10-review');
   await app.press(app.t('back'));
-  await app.getByRole('heading', getMonthName(app, 9)).click();
+  await openMonthPicker(app, 9);
   await captureScreen(app, '11-picker');
   await app.press(app.t('months:picker.nextYear'));
   await app.press(getMonthName(app, 1));
