@@ -35,6 +35,9 @@ export async function pickFromGallery(app: AppDriver, picture: DocType | 'blank'
     url.searchParams.set('photo', name);
     history.replaceState(null, '', url);
   }, picture);
+  // The gallery button moves when the permission check ends, which would lose a click in progress.
+  const readyShutter = app.page.getByRole('button', { name: app.t('scan:camera.shoot'), disabled: false });
+  await app.getText(app.t('scan:camera.denied.title')).or(readyShutter).waitFor();
   await app.press(app.t('scan:camera.gallery'));
 }
 
