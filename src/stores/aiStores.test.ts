@@ -5,6 +5,7 @@ import { createErrorResponse, createTransportFailure } from '@testing/fakeSyncSe
 import { createTestServer, TEST_EMAIL, TestDevice } from '@testing/testDevice';
 
 import { createAiStores } from './aiStores';
+import { createCostingCache } from './costingCache';
 
 const PHOTO = { uri: 'file:///photo.jpg', width: 100, height: 100 };
 
@@ -15,7 +16,11 @@ let ai;
 
 /** Creates the stores anew on the same storage, as a restart does. */
 async function startAiStores() {
-  ai = createAiStores({ ...device.stores, services: { ...device.services, ...scanServices } });
+  ai = createAiStores({
+    ...device.stores,
+    getCosting: createCostingCache(),
+    services: { ...device.services, ...scanServices },
+  });
   await Promise.all([ai.scan.documentStore.getState().load(), ai.assistant.historyStore.getState().load()]);
 }
 

@@ -9,11 +9,14 @@ import { createSubscriptionStores } from './subscriptionStores';
 import { createSuggestionCache } from './suggestionCache';
 
 /** What the stores of a feature are built on. */
-export type CoreStores = Omit<AccountStores, 'start' | 'stop'> & { services: Services };
+export type CoreStores = Omit<AccountStores, 'start' | 'stop'> & {
+  services: Services;
+  getCosting: ReturnType<typeof createCostingCache>;
+};
 
 export function createStores(services: Services) {
   const account = createAccountStores(services);
-  const core: CoreStores = { ...account, services };
+  const core: CoreStores = { ...account, services, getCosting: createCostingCache() };
   const settingsStore = createSettingsStore(core.documents);
   const subscription = createSubscriptionStores(core);
 
@@ -23,7 +26,6 @@ export function createStores(services: Services) {
     subscription,
     ai: createAiStores(core),
     buyingListStore: createBuyingListStore(core),
-    getCosting: createCostingCache(),
     getRankedSuggestions: createSuggestionCache(),
 
     async start(): Promise<void> {

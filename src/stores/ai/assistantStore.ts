@@ -4,7 +4,6 @@ import { createStore } from 'zustand/vanilla';
 import { askQuestion } from '@/api/aiCalls';
 import { buildBusinessSummary } from '@/domain/assistant/summary';
 import { getDayId } from '@/domain/calendar';
-import { createCosting } from '@/domain/costing';
 import type { Language } from '@/domain/records';
 
 import type { CoreStores } from '../createStores';
@@ -28,7 +27,7 @@ const exchangeSchema = z.object({
 export type Exchange = z.infer<typeof exchangeSchema>;
 
 export function createAssistantStores(
-  { api, documents, recordStore, services }: CoreStores,
+  { api, documents, recordStore, services, getCosting }: CoreStores,
   access: AiAccess,
 ) {
   const historyStore = createDocumentStore<Exchange[]>(documents, {
@@ -55,7 +54,7 @@ export function createAssistantStores(
       )
       .slice(-SENT_EXCHANGE_COUNT);
     const summary = buildBusinessSummary(
-      createCosting(records),
+      getCosting(records),
       [question, ...history.map((other) => other.question).reverse()],
       getDayId(services.clock.now(), records.business.country),
     );
